@@ -272,12 +272,12 @@
   topics: [basics, school]
 
 - verb: bekommen
-  means: to get (receive)
+  means: to receive
   parts: bekommt, bekam, hat bekommen
-  english: get, gets, got, got
+  english: receive, receives, received, received
   frame: einen Brief | a letter
   topics: [basics]
-  note: 'It never means "to become", which is *werden*.'
+  note: 'It is the everyday word for "to get" something. It never means "to become", which is *werden*.'
 
 - verb: benutzen
   means: to use
