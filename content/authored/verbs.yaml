@@ -25,6 +25,7 @@
 - verb: abwaschen
   means: to wash up
   parts: wäscht ab, wusch ab, hat abgewaschen
+  also: { wuschst: wuschest }
   english: wash up, washes up, washed up, washed up, washing up
   frame: die Teller | the plates
   topics: [daily, food]
@@ -135,7 +136,7 @@
   means: to breathe
   parts: atmet, atmete, hat geatmet
   english: breathe, breathes, breathed, breathed, breathing
-  frame: durch die Nase | through the nose
+  frame: tief | deeply
   topics: [health]
 
 - verb: aufhören
@@ -447,16 +448,17 @@
   means: to shower
   parts: duscht, duschte, hat geduscht
   english: shower, showers, showered, showered, showering
-  frame: mit kaltem Wasser | in cold water
+  frame: mit kaltem Wasser | with cold water
   topics: [daily, health]
   note: '*Ich dusche mich* is just as right as *ich dusche*.'
 
 - verb: einkaufen
-  means: to go shopping
+  means: to shop
   parts: kauft ein, kaufte ein, hat eingekauft
-  english: go shopping, goes shopping, went shopping, gone shopping
+  english: shop, shops, shopped, shopped, shopping
   frame: im Supermarkt | at the supermarket
-  topics: [shopping]
+  topics: [shopping, food]
+  note: '*Ich gehe einkaufen* means "I go shopping".'
 
 - verb: einladen
   means: to invite
@@ -709,7 +711,7 @@
   means: to barbecue
   parts: grillt, grillte, hat gegrillt
   english: barbecue, barbecues, barbecued, barbecued, barbecuing
-  frame: Würstchen im Garten | sausages in the garden
+  frame: im Garten Würstchen | sausages in the garden
   topics: [food]
 
 - verb: haben
@@ -1012,7 +1014,7 @@
   means: to join in
   parts: macht mit, machte mit, hat mitgemacht
   english: join in, joins in, joined in, joined in, joining in
-  frame: bei dem Spiel | with the game
+  frame: beim Spiel | with the game
   topics: [leisure, school]
 
 - verb: mitnehmen
@@ -1185,7 +1187,7 @@
   means: to give (a present)
   parts: schenkt, schenkte, hat geschenkt
   english: give, gives, gave, given, giving
-  frame: '{mein}er Mutter Blumen zum Geburtstag | {my} mother flowers for her birthday'
+  frame: dem Kind ein Buch | the child a book as a present
   topics: [people, shopping]
   note: 'The person who gets the present is in the dative: *Ich schenke dir ein Buch.*'
 
@@ -1420,6 +1422,7 @@
   means: to do
   parts: tut, tat, hat getan
   present: tue, tust, tut, tun, tut, tun
+  also: { tue: tu }
   english: do, does, did, done, doing
   frame: '{mein} Bestes | {my} best'
   topics: [basics]
@@ -1630,6 +1633,7 @@
 - verb: waschen
   means: to wash
   parts: wäscht, wusch, hat gewaschen
+  also: { wuschst: wuschest }
   english: wash, washes, washed, washed, washing
   frame: das Auto | the car
   topics: [daily]
@@ -1637,6 +1641,7 @@
 - verb: sich waschen
   means: to have a wash
   parts: wäscht sich, wusch sich, hat sich gewaschen
+  also: { wuschst: wuschest }
   english: have a wash, has a wash, had a wash, had a wash, having a wash
   frame: mit Wasser und Seife | with soap and water
   topics: [daily, health]
