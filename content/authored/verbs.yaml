@@ -229,7 +229,7 @@
 - verb: backen
   means: to bake
   parts: backt, backte, hat gebacken
-  also: { backt: bäckt, backst: bäckst }
+  also: bäckt, buk
   english: bake, bakes, baked, baked, baking
   frame: einen Kuchen | a cake
   topics: [food]
