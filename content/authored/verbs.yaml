@@ -25,7 +25,6 @@
 - verb: abwaschen
   means: to wash up
   parts: wäscht ab, wusch ab, hat abgewaschen
-  also: { wuschst: wuschest }
   english: wash up, washes up, washed up, washed up, washing up
   frame: die Teller | the plates
   topics: [daily, food]
@@ -1422,7 +1421,6 @@
   means: to do
   parts: tut, tat, hat getan
   present: tue, tust, tut, tun, tut, tun
-  also: { tue: tu }
   english: do, does, did, done, doing
   frame: '{mein} Bestes | {my} best'
   topics: [basics]
@@ -1633,7 +1631,6 @@
 - verb: waschen
   means: to wash
   parts: wäscht, wusch, hat gewaschen
-  also: { wuschst: wuschest }
   english: wash, washes, washed, washed, washing
   frame: das Auto | the car
   topics: [daily]
@@ -1641,7 +1638,6 @@
 - verb: sich waschen
   means: to have a wash
   parts: wäscht sich, wusch sich, hat sich gewaschen
-  also: { wuschst: wuschest }
   english: have a wash, has a wash, had a wash, had a wash, having a wash
   frame: mit Wasser und Seife | with soap and water
   topics: [daily, health]

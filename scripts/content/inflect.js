@@ -49,6 +49,7 @@ export function variantsOf(infinitive, finite, [otherPresent, otherPreterite] = 
   if (infinitive.endsWith('ern')) other.present[0] = `${stem.slice(0, -2)}re`;
   const [past, duPast] = other.preterite;
   if (duPast === `${past}est`) other.preterite[1] = past + (endsInSibilant(past) ? 't' : 'st');
+  if (past.endsWith('sch')) other.preterite[1] = `${past}est`;
 
   const entries = Object.entries(other).flatMap(([tense, forms]) =>
     forms.flatMap((form, slot) =>
