@@ -28,6 +28,7 @@
   english: wash up, washes up, washed up, washed up, washing up
   frame: die Teller | the plates
   topics: [daily, food]
+  note: 'It means to do the dishes. To wash yourself is *sich waschen*.'
 
 - verb: anbieten
   means: to offer
@@ -42,6 +43,7 @@
   english: change, changes, changed, changed, changing
   frame: den Plan | the plan
   topics: [basics, work]
+  note: 'When something changes by itself it is reflexive: *Das Wetter ändert sich.*'
 
 - verb: anfangen
   means: to start
@@ -77,12 +79,13 @@
   english: register, registers, registered, registered, registering
   frame: für den Kurs | for the course
   topics: [school]
+  note: 'On a computer it means "to log in".'
 
 - verb: anprobieren
   means: to try on
   parts: probiert an, probierte an, hat anprobiert
   english: try on, tries on, tried on, tried on, trying on
-  frame: die Jacke | the jacket
+  frame: neue Schuhe | new shoes
   topics: [shopping]
 
 - verb: anrufen
@@ -115,7 +118,7 @@
   english: get dressed, gets dressed, got dressed, got dressed, getting dressed
   frame: schnell | quickly
   topics: [daily]
-  note: 'With a piece of clothing it means "to put on": *Ich ziehe die Jacke an.*'
+  note: 'Without *sich* it means "to put on" clothes: *Ich ziehe die Jacke an.*'
 
 - verb: arbeiten
   means: to work
@@ -130,6 +133,7 @@
   english: be annoyed
   frame: über den Lärm | about the noise
   topics: [feelings]
+  note: 'Without *sich* it means "to annoy" someone.'
 
 - verb: atmen
   means: to breathe
@@ -180,6 +184,7 @@
   english: spend, spends, spent, spent, spending
   frame: viel Geld | a lot of money
   topics: [shopping]
+  note: 'Use it for money. To spend time is *verbringen*.'
 
 - verb: ausgehen
   means: to go out
@@ -209,6 +214,7 @@
   english: look, looks, looked, looked
   frame: müde | tired
   topics: [health, people]
+  note: 'It says how someone or something looks: *Du siehst gut aus.* To look at something is *sich ansehen*.'
 
 - verb: aussteigen
   means: to get off
@@ -216,6 +222,7 @@
   english: get off, gets off, got off, got off, getting off
   frame: am Bahnhof | at the station
   topics: [travel]
+  note: 'With a car it means "to get out".'
 
 - verb: sich ausziehen
   means: to get undressed
@@ -238,7 +245,7 @@
   means: to have a bath
   parts: badet, badete, hat gebadet
   english: have a bath, has a bath, had a bath, had a bath, having a bath
-  frame: mit viel Schaum | with lots of bubbles
+  frame: jeden Abend | every evening
   topics: [daily, health]
   note: 'It also means "to go for a swim": *Wir baden im See.*'
 
@@ -320,6 +327,7 @@
   english: visit, visits, visited, visited, visiting
   frame: '{mein}e Eltern | {my} parents'
   topics: [people, travel]
+  note: 'With a school or a course it means "to attend": *Ich besuche einen Deutschkurs.*'
 
 - verb: sich bewerben
   means: to apply (for a job)
@@ -346,10 +354,10 @@
 - verb: bitten
   means: to ask for
   parts: bittet, bat, hat gebeten
-  english: ask, asks, asked, asked, asking
-  frame: um Hilfe | for help
+  english: ask for, asks for, asked for, asked for, asking for
+  frame: um Hilfe | help
   topics: [talking]
-  note: 'Use *bitten* for a request and *fragen* for a question.'
+  note: 'Use *bitten* for a request and *fragen* for a question. What you ask for follows *um*.'
 
 - verb: bleiben
   means: to stay
@@ -372,6 +380,7 @@
   english: need, needs, needed, needed
   frame: neue Schuhe | new shoes
   topics: [basics, shopping]
+  note: 'Its Konjunktiv II is often one word in everyday German: *ich bräuchte*.'
 
 - verb: bringen
   means: to bring
@@ -379,6 +388,7 @@
   english: bring, brings, brought, brought, bringing
   frame: den Gästen Wasser | the guests water
   topics: [basics]
+  note: 'It also means "to take" someone or something to a place: *Ich bringe dich zum Bahnhof.*'
 
 - verb: buchen
   means: to book
@@ -397,7 +407,7 @@
 - verb: danken
   means: to thank
   parts: dankt, dankte, hat gedankt
-  english: thank, thanks, thanked, thanked, thanking
+  english: thank, thanks, thanked, thanked
   frame: dem Lehrer | the teacher
   topics: [talking, people]
   note: 'The person you thank is in the dative: *Ich danke dir.*'
@@ -409,6 +419,7 @@
   english: last, lasts, lasted, lasted
   frame: eine Stunde | an hour
   topics: [travel, basics]
+  note: 'It often means "to take" time: *Wie lange dauert die Fahrt?*'
 
 - verb: denken
   means: to think
@@ -479,6 +490,7 @@
   english: get on, gets on, got on, got on, getting on
   frame: in den Bus | the bus
   topics: [travel]
+  note: 'With a car it means "to get in".'
 
 - verb: empfehlen
   means: to recommend
@@ -509,6 +521,7 @@
   english: apologise, apologises, apologised, apologised, apologising
   frame: für den Fehler | for the mistake
   topics: [talking, people]
+  note: 'Without *sich* it means "to excuse": *Entschuldigen Sie!*'
 
 - verb: sich erinnern
   means: to remember
@@ -564,7 +577,7 @@
 - verb: fangen
   means: to catch
   parts: fängt, fing, hat gefangen
-  english: catch, catches, caught, caught, catching
+  english: catch, catches, caught, caught
   frame: den Ball | the ball
   topics: [leisure]
 
@@ -686,7 +699,7 @@
 - verb: gewinnen
   means: to win
   parts: gewinnt, gewann, hat gewonnen
-  english: win, wins, won, won, winning
+  english: win, wins, won, won
   frame: das Spiel | the game
   topics: [leisure]
 
@@ -727,7 +740,7 @@
   parts: hält, hielt, hat gehalten
   english: hold, holds, held, held, holding
   frame: das Baby | the baby
-  topics: [basics, travel]
+  topics: [basics]
   note: 'Of a vehicle it means "to stop": *Der Bus hält hier.*'
 
 - verb: hassen
@@ -743,6 +756,7 @@
   english: get married, gets married, got married, got married, getting married
   frame: in der Kirche | in church
   topics: [people]
+  note: 'It also means "to marry" someone, with no preposition: *Er heiratet seine Freundin.*'
 
 - verb: heißen
   means: to be called
@@ -821,10 +835,10 @@
 - verb: kennenlernen
   means: to get to know
   parts: lernt kennen, lernte kennen, hat kennengelernt
-  english: get to know, gets to know, got to know, got to know, getting to know
+  english: get to know, gets to know, got to know, come to know, getting to know
   frame: die Nachbarn | the neighbours
   topics: [people]
-  note: 'It may also be written as two words: *kennen lernen*.'
+  note: 'It also means "to meet" someone for the first time. It may be written as two words: *kennen lernen*.'
 
 - verb: klettern
   means: to climb
@@ -832,6 +846,7 @@
   english: climb, climbs, climbed, climbed, climbing
   frame: auf einen Baum | a tree
   topics: [leisure]
+  note: 'As a sport, with no destination, it can also take *haben*: *Ich habe früher viel geklettert.*'
 
 - verb: kochen
   means: to cook
@@ -858,7 +873,7 @@
   fixedEnglish: { present: can }
   frame: Deutsch | speak German
   topics: [basics]
-  note: 'With a second verb the perfect is *Ich habe kommen können.*'
+  note: '*Ich könnte* is the polite or unsure "I could". With a second verb the perfect is *Ich habe kommen können.*'
 
 - verb: kosten
   means: to cost
@@ -867,13 +882,15 @@
   english: cost, costs, cost, cost
   frame: zehn Euro | ten euros
   topics: [shopping]
+  note: 'It also means "to taste" food to see what it is like: *Ich koste die Suppe.*'
 
 - verb: sich kümmern
   means: to take care of
   parts: kümmert sich, kümmerte sich, hat sich gekümmert
-  english: take care, takes care, took care, taken care, taking care
-  frame: um die Kinder | of the children
+  english: take care of, takes care of, took care of, taken care of, taking care of
+  frame: um die Kinder | the children
   topics: [people, health]
+  note: 'The person or thing you take care of follows *um*.'
 
 - verb: lächeln
   means: to smile
@@ -892,7 +909,7 @@
 - verb: lassen
   means: to leave (behind)
   parts: lässt, ließ, hat gelassen
-  english: leave, leaves, left, left
+  english: leave behind, leaves behind, left behind, left behind
   frame: das Gepäck im Hotel | the luggage at the hotel
   topics: [basics]
   note: 'With a second verb it means "to let" or "to have something done": *Ich lasse die Kinder spielen.*'
@@ -919,6 +936,7 @@
   english: put, puts, put, put, putting
   frame: das Buch auf den Tisch | the book on the table
   topics: [daily]
+  note: 'With *sich* it means "to lie down": *Ich lege mich auf das Sofa.*'
 
 - verb: lernen
   means: to learn
@@ -952,10 +970,10 @@
 - verb: liegen
   means: to lie (be lying down)
   parts: liegt, lag, hat gelegen
-  english: lie, lies, lay, lain, lying
-  frame: im Bett | in bed
+  english: be lying down
+  frame: auf dem Sofa | on the sofa
   topics: [daily, health]
-  note: 'In southern Germany, Austria and Switzerland it takes *sein*: *Ich bin gelegen.*'
+  note: 'It also says where something is: *Köln liegt am Rhein.* In southern Germany, Austria and Switzerland it takes *sein*.'
 
 - verb: lügen
   means: to tell lies
@@ -1006,7 +1024,7 @@
   means: to come along
   parts: kommt mit, kam mit, ist mitgekommen
   english: come along, comes along, came along, come along, coming along
-  frame: ins Kino | to the cinema
+  frame: auch | too
   topics: [people, leisure]
 
 - verb: mitmachen
@@ -1095,6 +1113,7 @@
   english: try, tries, tried, tried, trying
   frame: die Suppe | the soup
   topics: [food]
+  note: 'It also means to try something out, or to try to do something.'
 
 - verb: putzen
   means: to clean
@@ -1102,6 +1121,7 @@
   english: clean, cleans, cleaned, cleaned, cleaning
   frame: die Fenster | the windows
   topics: [daily]
+  note: 'With teeth it means "to brush": *Ich putze mir die Zähne.*'
 
 - verb: raten
   means: to guess
@@ -1160,6 +1180,7 @@
   english: smell, smells, smelt, smelt
   frame: den Kaffee | the coffee
   topics: [food, health]
+  note: 'It also says how something smells: *Der Kaffee riecht gut.*'
 
 - verb: rufen
   means: to call out
@@ -1167,6 +1188,7 @@
   english: call out, calls out, called out, called out, calling out
   frame: um Hilfe | for help
   topics: [talking]
+  note: 'It also means "to call" a doctor or a taxi. To phone someone is *anrufen*.'
 
 - verb: sagen
   means: to say
@@ -1215,10 +1237,10 @@
   means: to taste
   parts: schmeckt, schmeckte, hat geschmeckt
   things: true
-  english: taste, tastes, tasted, tasted
-  frame: gut | good
+  english: taste good, tastes good, tasted good, tasted good
+  frame: auch ohne Zucker | even without sugar
   topics: [food]
-  note: '*Es schmeckt mir* means "I like the taste". The person is in the dative.'
+  note: 'Alone it means "to taste good"; an adjective says how: *Es schmeckt süß.* The person is in the dative: *Es schmeckt mir.*'
 
 - verb: schneiden
   means: to cut
@@ -1257,6 +1279,7 @@
   english: be
   frame: müde | tired
   topics: [basics]
+  note: 'In the Konjunktiv II, *du wärst* and *ihr wärt* are just as right as *du wärest* and *ihr wäret*.'
 
 - verb: sich setzen
   means: to sit down
@@ -1264,6 +1287,7 @@
   english: sit down, sits down, sat down, sat down
   frame: auf das Sofa | on the sofa
   topics: [daily]
+  note: 'It is the movement. To be sitting is *sitzen*.'
 
 - verb: singen
   means: to sing
@@ -1326,7 +1350,7 @@
   english: stand, stands, stood, stood, standing
   frame: an der Haltestelle | at the bus stop
   topics: [basics]
-  note: 'In southern Germany, Austria and Switzerland it takes *sein*: *Ich bin gestanden.*'
+  note: 'Of clothes it means "to suit": *Das Kleid steht dir.* In southern Germany, Austria and Switzerland the perfect takes *sein*.'
 
 - verb: stellen
   means: to put (upright)
@@ -1339,7 +1363,7 @@
 - verb: sterben
   means: to die
   parts: stirbt, starb, ist gestorben
-  english: die, dies, died, died, dying
+  english: die, dies, died, died
   frame: vor Langeweile | of boredom
   topics: [health]
 
@@ -1364,6 +1388,7 @@
   english: dance, dances, danced, danced, dancing
   frame: auf der Party | at the party
   topics: [leisure]
+  note: 'When you dance from one place to another it takes *sein*: *Wir sind durch den Saal getanzt.*'
 
 - verb: teilen
   means: to share
@@ -1408,7 +1433,7 @@
   english: meet, meets, met, met, meeting
   frame: '{mein}e Freunde im Café | {my} friends at the café'
   topics: [people]
-  note: 'For meeting up it is often reflexive: *Wir treffen uns im Café.*'
+  note: 'For meeting up it is often reflexive: *Wir treffen uns im Café.* It also means "to hit" a target.'
 
 - verb: trinken
   means: to drink
@@ -1530,9 +1555,10 @@
 - verb: sich verletzen
   means: to get hurt
   parts: verletzt sich, verletzte sich, hat sich verletzt
-  english: get hurt, gets hurt, got hurt, got hurt
+  english: hurt {myself}, hurts {myself}, hurt {myself}, hurt {myself}
   frame: beim Fußball | playing football
   topics: [health]
+  note: 'Without *sich* it means "to hurt" someone else.'
 
 - verb: sich verlieben
   means: to fall in love
@@ -1544,7 +1570,7 @@
 - verb: verlieren
   means: to lose
   parts: verliert, verlor, hat verloren
-  english: lose, loses, lost, lost, losing
+  english: lose, loses, lost, lost
   frame: das Spiel | the game
   topics: [leisure]
 
@@ -1590,6 +1616,7 @@
   english: prepare, prepares, prepared, prepared, preparing
   frame: eine Präsentation | a presentation
   topics: [work, school]
+  note: 'To prepare for something is reflexive: *Ich bereite mich auf die Prüfung vor.*'
 
 - verb: vorstellen
   means: to introduce
@@ -1710,7 +1737,7 @@
   english: wish for, wishes for, wished for, wished for
   frame: ein Fahrrad | a bicycle
   topics: [feelings]
-  note: 'The pronoun is dative: *Ich wünsche mir ein Fahrrad.*'
+  note: 'The pronoun is dative: *Ich wünsche mir ein Fahrrad.* You can also wish others something: *Ich wünsche dir viel Glück.*'
 
 - verb: zahlen
   means: to pay
