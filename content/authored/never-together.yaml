@@ -27,6 +27,11 @@
 - [schlafen, sich ausruhen, liegen]
 - [aufstehen, aufwachen]
 - [aufstehen, stehen]
+- [anfangen, beginnen, einsteigen]
+- [anfangen, beginnen, ausgehen]
+- [aufhören, parken]
+- [ausgehen, sterben]
+- [übernachten, ausgeben]
 
 # Going and coming
 - [gehen, fahren, reisen, fliegen]
@@ -54,6 +59,17 @@
 - [aussteigen, klettern]
 - [umziehen, ziehen, sich ausziehen, sich umziehen]
 - [sich ausziehen, lassen, abfahren]
+- [abfahren, aussteigen, ausgehen, sich ausziehen]
+- [abfahren, fahren, reisen, fliegen, lassen]
+- [ankommen, zurückkommen]
+- [ankommen, gefallen]
+- [ankommen, zählen]
+- [gehen, sein, sich fühlen]
+- [gehen, tun]
+- [laufen, zeigen]
+- [mitkommen, einsteigen, verstehen]
+- [wandern, klettern]
+- [ausgehen, feiern]
 
 # Changing
 - [ändern, umsteigen, umtauschen, sich umziehen]
@@ -63,6 +79,8 @@
 - [werden, sein]
 - [wachsen, ziehen]
 - [wachsen, bauen]
+- [umziehen, sich umziehen, ändern, umtauschen]
+- [werden, ändern]
 
 # Being, standing and putting
 - [sein, leben]
@@ -84,6 +102,14 @@
 - [sich setzen, sitzen]
 - [passen, sitzen, stehen]
 - [passen, anprobieren]
+- [sein, wohnen]
+- [sein, machen, kosten]
+- [stellen, legen, bringen]
+- [stellen, legen, schenken]
+- [stellen, anbieten, liefern]
+- [passen, liegen]
+- [passen, arbeiten]
+- [legen, sich ausruhen]
 
 # Making and cooking
 - [machen, tun, arbeiten]
@@ -112,6 +138,12 @@
 - [schneiden, teilen]
 - [malen, zeichnen]
 - [zeichnen, ziehen]
+- [machen, haben, geben]
+- [machen, abgeben]
+- [machen, bringen]
+- [machen, halten, schenken]
+- [schneiden, sich verletzen]
+- [probieren, suchen]
 
 # Washing and dressing
 - [waschen, sich waschen, abwaschen, putzen]
@@ -120,6 +152,10 @@
 - [putzen, aufräumen]
 - [sich anziehen, sich umziehen, anprobieren, tragen]
 - [sich anziehen, ziehen]
+- [abwaschen, baden, duschen]
+- [aufräumen, abholen]
+- [sich anziehen, umziehen]
+- [sich anziehen, zeichnen]
 
 # Giving, taking and getting
 - [geben, schenken, abgeben, ausgeben]
@@ -169,6 +205,21 @@
 - [lassen, vergessen, verlieren]
 - [verlieren, verpassen, fehlen]
 - [fehlen, brauchen]
+- [schenken, bringen, liefern]
+- [schenken, unterrichten]
+- [schenken, verpassen]
+- [ausgeben, teilen]
+- [anbieten, verkaufen]
+- [anbieten, empfehlen]
+- [anbieten, haben]
+- [abholen, kaufen]
+- [abholen, lernen]
+- [nehmen, treffen]
+- [lassen, können]
+- [vergessen, verpassen]
+- [herunterladen, überweisen]
+- [herunterladen, sparen]
+- [mitbringen, schenken]
 
 # Buying and booking
 - [kaufen, einkaufen]
@@ -189,6 +240,12 @@
 - [sich bewerben, bitten]
 - [rechnen, zählen]
 - [zählen, gehören]
+- [buchen, kaufen]
+- [buchen, reservieren, ausmachen]
+- [bezahlen, zahlen, rechnen]
+- [sich bewerben, vorstellen]
+- [einkaufen, holen]
+- [einkaufen, ausgeben]
 
 # Speaking and writing
 - [sagen, sprechen, erzählen]
@@ -217,6 +274,14 @@
 - [schreiben, beschreiben]
 - [schreiben, unterschreiben]
 - [unterschreiben, zeichnen]
+- [sagen, erzählen, bestellen]
+- [sagen, rufen]
+- [sprechen, können]
+- [bestellen, einladen, fragen]
+- [schreiben, ausfüllen]
+- [versprechen, hoffen]
+- [sagen, zeigen, bedeuten]
+- [schreiben, schicken]
 
 # Seeing, hearing and meeting
 - [sehen, sich ansehen, aussehen, suchen]
@@ -243,6 +308,13 @@
 - [sich kümmern, sich interessieren]
 - [sich kümmern, warten]
 - [warten, reparieren]
+- [aussehen, besichtigen]
+- [aussehen, zeigen]
+- [sehen, vorstellen]
+- [ausmachen, finden]
+- [helfen, arbeiten]
+- [helfen, mitmachen]
+- [treffen, vorstellen]
 
 # Knowing, thinking and learning
 - [kennen, wissen, können, verstehen]
@@ -270,6 +342,11 @@
 - [ausmachen, bedeuten]
 - [bedeuten, zählen]
 - [planen, vorbereiten]
+- [verstehen, fangen]
+- [denken, glauben, ausgehen]
+- [sich merken, kennen, wissen]
+- [sich merken, sich anmelden]
+- [lernen, studieren, vorbereiten]
 
 # Liking, wanting and the modals
 - [mögen, lieben, gefallen, genießen, schmecken]
@@ -289,3 +366,5 @@
 - [dürfen, müssen, sollen]
 - [müssen, sollen, brauchen]
 - [müssen, haben]
+- [sich freuen, hoffen]
+- [wollen, versuchen, probieren]

@@ -80,12 +80,12 @@ questions:
   - picture: person-running
     describes: A person in sports clothes taking long, fast strides
     answer: laufen
-    wrong: [lachen, schlafen, rauchen]
+    wrong: [lesen, schlafen, rauchen]
     explanation: '*laufen* means “to run”: *er läuft*, *er ist gelaufen*.'
   - picture: partying-face
     describes: A face with a party hat, a party blower and confetti
     answer: feiern
-    wrong: [fahren, weinen, fliegen]
+    wrong: [fahren, fallen, fliegen]
     explanation: '*feiern* means “to celebrate”: *er feiert*, *er hat gefeiert*.'
   - picture: 1st-place-medal
     describes: A gold medal with the number one on it

@@ -47,8 +47,8 @@ questions:
     answer: fuhr
     wrong: [abfuhr, fuhren, abgefahren]
     explanation: 'Separable verbs split in the preterite too: *abfahren* becomes *er fuhr … ab*.'
-  - prompt: Ich muss morgen früh ___.
-    translation: I have to get up early tomorrow.
+  - prompt: Ich muss morgen sehr früh ___.
+    translation: I have to get up very early tomorrow.
     answer: aufstehen
     wrong: [stehen auf, aufstehe, aufzustehen]
     explanation: 'After a modal verb like *müssen*, the infinitive goes to the end in one piece, without *zu*.'
