@@ -3,7 +3,7 @@ import { sentenceOf } from '../content/sentences';
 import { findVerb, withoutSich } from '../content/verbs';
 import { sentenceSolution } from './snap';
 
-export const KEY_ROWS = ['abcdef', 'ghijkl', 'mnopqr', 'stuvwx', 'yzäöüß'].map((row) => [...row]);
+export const LETTERS = [...'abcdefghijklmnopqrstuvwxyzäöüß'];
 
 export const NOTHING_TYPED = { typed: '', errors: 0 };
 

@@ -20,10 +20,9 @@ export default {
   describeResponse: describeChoice,
 
   solution({ questionId }) {
-    const { prompt, translation, imageAsset, imageLabel, options, correctIndex } =
-      findQuestion(questionId);
+    const { prompt, translation, imageAsset, options, correctIndex } = findQuestion(questionId);
     return imageAsset
-      ? { german: options[correctIndex], english: imageLabel }
+      ? { german: options[correctIndex] }
       : { german: prompt.replace(GAP, options[correctIndex]), english: translation };
   },
 };

@@ -15,6 +15,9 @@ export function createOutbox() {
     add(write) {
       waiting.push(write);
     },
+    addFirst(write) {
+      waiting.unshift(write);
+    },
     discardAll() {
       waiting = [];
     },

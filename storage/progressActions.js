@@ -2,7 +2,7 @@ import { getRandomBytes } from 'expo-crypto';
 import { v4 as uuid } from 'uuid';
 import { localTimestamp } from '../progress/calendar';
 import { withAttempt } from '../progress/summary';
-import { withEntry, withoutVerb } from '../progress/wordBank';
+import { isInBank, withEntry, withoutVerb } from '../progress/wordBank';
 
 const now = () => localTimestamp(new Date());
 
@@ -24,17 +24,22 @@ export function createProgressActions(repository, { commit, current }) {
       () => repository.restoreWordBank(entry),
     );
 
+  const addToBank = (verbId, source) => restoreToBank({ verbId, addedAt: now(), source });
+
+  const removeFromBank = (verbId) =>
+    commit(
+      ({ wordBank }) => ({ wordBank: withoutVerb(wordBank, verbId) }),
+      () => repository.removeWordBank(verbId),
+    );
+
   return {
     current,
+    addToBank,
+    removeFromBank,
     restoreToBank,
 
-    addToBank: (verbId, source) => restoreToBank({ verbId, addedAt: now(), source }),
-
-    removeFromBank: (verbId) =>
-      commit(
-        ({ wordBank }) => ({ wordBank: withoutVerb(wordBank, verbId) }),
-        () => repository.removeWordBank(verbId),
-      ),
+    toggleInBank: (verbId) =>
+      isInBank(current().wordBank, verbId) ? removeFromBank(verbId) : addToBank(verbId, 'manual'),
 
     recordAttempt(fields) {
       const attempt = stamped(fields);

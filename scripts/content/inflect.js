@@ -37,7 +37,7 @@ export function pastForms(erForm) {
 
 /**
  * Second forms that are as right as ours, by "tense.person": ich sammele, ich wandre, du fandst,
- * and all that follow from a second pair of principal parts (er bäckt, er buk).
+ * du wärst, and all that follow from a second pair of principal parts (er bäckt, er buk).
  */
 export function variantsOf(infinitive, finite, [otherPresent, otherPreterite] = []) {
   const other = {
@@ -50,6 +50,9 @@ export function variantsOf(infinitive, finite, [otherPresent, otherPreterite] = 
   const [past, duPast] = other.preterite;
   if (duPast === `${past}est`) other.preterite[1] = past + (endsInSibilant(past) ? 't' : 'st');
   if (past.endsWith('sch')) other.preterite[1] = `${past}est`;
+
+  if (infinitive === 'sein')
+    other.konjunktiv2 = ['wäre', 'wärst', 'wäre', 'wären', 'wärt', 'wären'];
 
   const entries = Object.entries(other).flatMap(([tense, forms]) =>
     forms.flatMap((form, slot) =>

@@ -1,0 +1,51 @@
+import { StyleSheet, Text } from 'react-native';
+import { browserTextScale } from '../device/browser';
+import { colours, fonts, fontSizes } from '../theme';
+
+const GERMAN = { lang: 'de', accessibilityLanguage: 'de' };
+const MAX_TEXT_SCALE = 2;
+
+/** `size` is a name from the theme, or points. `maxScale` caps the system's text size. */
+export default function AppText({
+  size = 'small',
+  colour = colours.text,
+  maxScale = MAX_TEXT_SCALE,
+  bold,
+  centred,
+  capitals,
+  german,
+  style,
+  ...props
+}) {
+  const fontSize = (fontSizes[size] ?? size) * Math.min(browserTextScale, maxScale);
+  return (
+    <Text
+      maxFontSizeMultiplier={maxScale}
+      style={[
+        bold ? styles.bold : styles.medium,
+        { fontSize, color: colour },
+        centred && styles.centred,
+        capitals && styles.capitals,
+        style,
+      ]}
+      {...(german && GERMAN)}
+      {...props}
+    />
+  );
+}
+
+/** A stretch inside an AppText, which keeps its size. */
+export function Span({ bold, german, colour, children }) {
+  return (
+    <Text style={[bold && styles.bold, colour && { color: colour }]} {...(german && GERMAN)}>
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  medium: { fontFamily: fonts.medium },
+  bold: { fontFamily: fonts.bold },
+  centred: { textAlign: 'center' },
+  capitals: { textTransform: 'uppercase', letterSpacing: 0.3 },
+});

@@ -1,0 +1,72 @@
+import { useRef, useState } from 'react';
+import { signalVerdict } from '../../device/chimes';
+import { advanced, countRight, currentAnswer, startRound, withResponse } from '../../games/round';
+import { standingOf } from '../../progress/scores';
+import { isInBank } from '../../progress/wordBank';
+import { useProgressActions } from '../../storage/ProgressProvider';
+
+/** A running round, and what each of its answers does to the learner's progress. */
+export function useRound(setup) {
+  const actions = useProgressActions();
+  const [atStart] = useState(actions.current);
+  const [round, setRound] = useState(() => startRound(setup, atStart.summary, Math.random));
+  // Two taps can arrive before one render, so the second must not see the rendered round.
+  const latest = useRef(round);
+  const keptOutOfBank = useRef(new Set());
+
+  function change(next) {
+    latest.current = next;
+    setRound(next);
+  }
+
+  function recordAttempt({ item, correct, errors }) {
+    const { verbId, tense = null } = item.subject;
+    const { settings, wordBank } = actions.current();
+    actions.recordAttempt({ verbId, game: setup.game, tense, correct, errors });
+    const belongsInBank = settings.autoAddWordBank && !keptOutOfBank.current.has(verbId);
+    if (belongsInBank && !isInBank(wordBank, verbId)) actions.addToBank(verbId, 'auto');
+  }
+
+  function recordQuizResult({ items, answers }) {
+    if (setup.only || answers.length < items.length) return;
+    actions.recordQuizResult({
+      quizId: setup.quizId,
+      score: countRight(answers),
+      total: items.length,
+    });
+  }
+
+  function respond(response) {
+    const next = withResponse(latest.current, response);
+    if (next === latest.current) return;
+    change(next);
+    const answer = currentAnswer(next);
+    if (setup.quizId) recordQuizResult(next);
+    else recordAttempt(answer);
+    if (actions.current().settings.soundOn) setTimeout(() => signalVerdict(answer.correct));
+  }
+
+  function toggleBank(verbId) {
+    if (isInBank(actions.current().wordBank, verbId)) keptOutOfBank.current.add(verbId);
+    actions.toggleInBank(verbId);
+  }
+
+  /** What Results needs. */
+  function outcome() {
+    const { answers } = latest.current;
+    const verbIds = [...new Set(answers.flatMap(({ item }) => item.subject.verbId ?? []))];
+    const { wordBank } = actions.current();
+    return {
+      setup,
+      answers,
+      scoresBefore: Object.fromEntries(
+        verbIds.map((id) => [id, standingOf(atStart.summary, id).score]),
+      ),
+      addedVerbIds: verbIds.filter(
+        (id) => isInBank(wordBank, id) && !isInBank(atStart.wordBank, id),
+      ),
+    };
+  }
+
+  return { round, respond, toggleBank, outcome, advance: () => change(advanced(latest.current)) };
+}

@@ -1,0 +1,13 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+export function useForeground() {
+  const [isActive, setActive] = useState(true);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      setActive(state === 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+  return isActive;
+}
