@@ -5,9 +5,10 @@ import { colours, fonts, fontSizes } from '../theme';
 const GERMAN = { lang: 'de', accessibilityLanguage: 'de' };
 const MAX_TEXT_SCALE = 2;
 
-/** `size` is a name from the theme, or points. `maxScale` caps the system's text size. */
+/** `maxScale` caps the system's text size; an `exactSize` has it worked in already. */
 export default function AppText({
   size = 'small',
+  exactSize,
   colour = colours.text,
   maxScale = MAX_TEXT_SCALE,
   bold,
@@ -17,9 +18,10 @@ export default function AppText({
   style,
   ...props
 }) {
-  const fontSize = (fontSizes[size] ?? size) * Math.min(browserTextScale, maxScale);
+  const fontSize = exactSize ?? fontSizes[size] * Math.min(browserTextScale, maxScale);
   return (
     <Text
+      allowFontScaling={!exactSize}
       maxFontSizeMultiplier={maxScale}
       style={[
         bold ? styles.bold : styles.medium,

@@ -1,18 +1,17 @@
 import { useRoom } from '../device/accessibility';
-import { colours, fontSizes, maxContentWidth } from '../theme';
+import { colours, fontSizes, space } from '../theme';
 import AppText from './AppText';
+import { fittingSize } from './fittingSize';
 
-const MARGINS = 56;
-const LETTER_WIDTH_PER_POINT = 0.64;
+const MAX_SCALE = 1.5;
 
-/** Large German text that shrinks until its longest word fits the card unbroken. */
+/** Large German text on a card, shrunk where a word would break. */
 export default function Headword({ size = 'prompt', children, ...props }) {
   const { width, textScale } = useRoom();
-  const longest = Math.max(...children.split(' ').map((word) => word.length));
-  const fitting = (Math.min(width, maxContentWidth) - MARGINS) / (longest * LETTER_WIDTH_PER_POINT);
-  const points = Math.min(fontSizes[size] * textScale, fitting);
+  const wanted = fontSizes[size] * Math.min(textScale, MAX_SCALE);
+  const points = fittingSize(children, wanted, width - 4 * space.m);
   return (
-    <AppText german bold centred size={points} maxScale={1} colour={colours.night} {...props}>
+    <AppText german bold centred exactSize={points} colour={colours.night} {...props}>
       {children}
     </AppText>
   );

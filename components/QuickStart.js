@@ -24,7 +24,14 @@ export default function QuickStart({ progress }) {
     <>
       <Card>
         <View style={styles.title}>
-          <AppText role="heading" aria-level={2} size="title" bold colour={colours.navy}>
+          <AppText
+            role="heading"
+            aria-level={2}
+            size="title"
+            bold
+            maxScale={1.6}
+            colour={colours.navy}
+          >
             {infinitive.title}
           </AppText>
           {toReview > 0 && <Badge>{toReview} to review</Badge>}

@@ -42,9 +42,13 @@ export default function VerbHeadCard({ verb, meaning, progress, onToggleBank, he
           {meaning}
         </AppText>
       )}
-      <AppText german bold centred colour={colours.rust} maxScale={1.7}>
-        {principalParts(verb).join(' · ')}
-      </AppText>
+      <View accessible accessibilityLanguage="de" style={styles.parts}>
+        {principalParts(verb).map((part, index) => (
+          <AppText key={part} german bold centred colour={colours.rust} maxScale={1.7}>
+            {index < 2 ? `${part} · ` : part}
+          </AppText>
+        ))}
+      </View>
       <Badges centred labels={badgesOf(verb)} />
       <View style={styles.foot}>
         {progress && <Standing verb={verb} progress={progress} onToggleBank={onToggleBank} />}
@@ -63,6 +67,7 @@ export default function VerbHeadCard({ verb, meaning, progress, onToggleBank, he
 const styles = StyleSheet.create({
   card: { paddingTop: space.l, paddingBottom: space.xs },
   tight: { paddingTop: space.xs, paddingBottom: 0, gap: 3 },
+  parts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   foot: { ...row, gap: 0, justifyContent: 'flex-end', marginHorizontal: -space.s },
   standing: { flex: 1 },
 });

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Platform, useWindowDimensions } from 'react-native';
+import { maxContentWidth } from '../theme';
 import { browserTextScale } from './browser';
 
 const LARGE_TEXT_SCALE = 1.3;
@@ -26,7 +27,7 @@ export function useRoom() {
   const { width, height, fontScale } = useWindowDimensions();
   const textScale = fontScale * browserTextScale;
   return {
-    width,
+    width: Math.min(width, maxContentWidth),
     textScale,
     hasLargeText: textScale > LARGE_TEXT_SCALE || width < 300,
     isShort: height < SHORT_SCREEN_HEIGHT,

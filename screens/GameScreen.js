@@ -75,7 +75,7 @@ export default function GameScreen({ navigation, route }) {
     progress,
     isSettled,
     hasScreenReader,
-    toggleBank,
+    toggleBank: (verbId) => isSettled && toggleBank(verbId),
     respond: (response) => isSettled && respond(response),
     hold: () => answer && setHeldPosition(round.position),
   };

@@ -6,6 +6,7 @@ import QuickStart from '../components/QuickStart';
 import Screen, { ScrollingBody } from '../components/Screen';
 import { counted } from '../components/wording';
 import { verbs } from '../content/verbs';
+import { useRoom } from '../device/accessibility';
 import { scoredStandings } from '../progress/scores';
 import { knownEntries } from '../progress/wordBank';
 import { useProgress } from '../storage/ProgressProvider';
@@ -13,6 +14,7 @@ import { colours } from '../theme';
 
 export default function HomeScreen({ navigation }) {
   const { progress, failure, isReady } = useProgress();
+  const { hasLargeText } = useRoom();
   const open = (screen) => () => navigation.navigate(screen);
   return (
     <Screen
@@ -23,8 +25,10 @@ export default function HomeScreen({ navigation }) {
       <ScrollingBody>
         {isReady ? (
           <>
-            <HomeSummary summary={progress.summary} />
+            {!hasLargeText && <HomeSummary summary={progress.summary} />}
             <QuickStart progress={progress} />
+            {/* Above it, large text would push the play button off the screen. */}
+            {hasLargeText && <HomeSummary summary={progress.summary} />}
           </>
         ) : (
           <ProgressTrouble failure={failure} />

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useRoom } from '../../device/accessibility';
-import { colours, raised, space } from '../../theme';
+import { colours, fontSizes, raised, space } from '../../theme';
 import AppText from '../AppText';
+import { fittingSize } from '../fittingSize';
 import Icon from '../Icon';
 import Tappable from '../Tappable';
 
@@ -22,8 +23,12 @@ const MARKS = {
 
 /** `pickedIndex` is undefined until the learner has answered. */
 export default function AnswerGrid({ options, correctIndex, pickedIndex, onPick, german }) {
-  const { hasLargeText, isShort, width } = useRoom();
+  const { hasLargeText, isShort, width, textScale } = useRoom();
   const isAnswered = pickedIndex !== undefined;
+  const rowWidth = width - 2 * space.m;
+  const optionWidth = hasLargeText ? rowWidth : (rowWidth - space.s) / 2;
+  const wanted = fontSizes[width < 360 ? 'small' : 'body'] * Math.min(textScale, 2);
+  const fontSize = fittingSize(options.join(' '), wanted, optionWidth - 2 * space.s);
 
   function markOf(index) {
     if (isAnswered && index === correctIndex) return MARKS.right;
@@ -49,7 +54,7 @@ export default function AnswerGrid({ options, correctIndex, pickedIndex, onPick,
                 mark && { backgroundColor: mark.ground },
               ]}
             >
-              <AppText german={german} size={width < 360 ? 'small' : 'body'} bold centred>
+              <AppText german={german} exactSize={fontSize} bold centred>
                 {option}
               </AppText>
             </Tappable>
@@ -77,7 +82,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: 76,
     justifyContent: 'center',
-    paddingHorizontal: space.m,
+    paddingHorizontal: space.s,
     paddingVertical: space.xs,
     backgroundColor: colours.answer,
   },

@@ -21,7 +21,8 @@ export default function GameBoard({ turn, question, lesson, controls }) {
     if (hasScreenReader) AccessibilityInfo.sendAccessibilityEvent(start.current, 'focus');
   }, [hasScreenReader]);
 
-  const showVerdict = ({ nativeEvent }) =>
+  // Where everything fits, there is nothing to scroll and this does nothing.
+  const bringIntoView = ({ nativeEvent }) =>
     scroller.current?.scrollTo({ y: nativeEvent.layout.y - space.s, animated: false });
 
   return (
@@ -32,13 +33,18 @@ export default function GameBoard({ turn, question, lesson, controls }) {
           <Heading ref={start} centred size={isShort ? 'small' : 'body'}>
             {rules.instruction}
           </Heading>
-          {question}
+          <View
+            style={isShort ? styles.tightQuestion : styles.question}
+            onLayout={isShort && !hasLargeText && !answer ? bringIntoView : undefined}
+          >
+            {question}
+          </View>
           {hasLargeText && controls}
           {answer && (
             <Verdict
               correct={answer.correct}
               solution={rules.solution(item.subject)}
-              onLayout={showVerdict}
+              onLayout={bringIntoView}
             >
               {lesson}
             </Verdict>
@@ -53,5 +59,7 @@ export default function GameBoard({ turn, question, lesson, controls }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   tight: { paddingVertical: 6, gap: 6 },
+  question: { gap: 10 },
+  tightQuestion: { gap: 6 },
   controls: { paddingHorizontal: space.m, paddingTop: space.xs },
 });

@@ -45,10 +45,12 @@ export default function GapfillView({ turn }) {
       turn={turn}
       question={
         <GlossCard tense={item.subject.tense} english={item.english} size="small">
-          <AppText testID="gap-sentence" german size={18} bold centred maxScale={1.4}>
+          <AppText testID="gap-sentence" german size="title" bold centred maxScale={1}>
             {item.before}
             <Span colour={colours.rust}>
-              {typing.typed + '\u00a0_'.repeat(length - typing.typed.length)}
+              {[typing.typed, ...'_'.repeat(length - typing.typed.length)]
+                .filter(Boolean)
+                .join('\u00a0')}
             </Span>
             {item.after}
           </AppText>

@@ -4,27 +4,32 @@ import Announcement from '../Announcement';
 import AppText, { Span } from '../AppText';
 import Card from '../Card';
 
-export default function Verdict({ correct, solution: { german, english }, children, onLayout }) {
-  const word = correct ? 'Right!' : 'Not quite.';
+/** The words before and after the German. A whole sentence speaks for itself. */
+function wordsAround({ german, english }) {
+  if (/[.!?]$/.test(german)) return ['', ''];
+  return english ? ['', ` means “${english}”.`] : ['It is ', '.'];
+}
+
+export default function Verdict({ correct, solution, children, onLayout }) {
+  const verdict = correct ? 'Right! ' : 'Not quite. ';
   const colour = correct ? colours.rightInk : colours.rust;
-  const isSentence = /[.!?]$/.test(german);
-  const meaning = isSentence || !english ? '' : ` means ${english}.`;
+  const [before, after] = wordsAround(solution);
   return (
-    <Announcement testID="verdict" spoken={`${word} ${german}${meaning}`} onLayout={onLayout}>
+    <Announcement
+      testID="verdict"
+      spoken={verdict + before + solution.german + after}
+      onLayout={onLayout}
+    >
       <Card style={[styles.card, { borderLeftColor: colour }]}>
         <AppText maxScale={1.8}>
           <Span bold colour={colour}>
-            {word}
-          </Span>{' '}
-          <Span german bold>
-            {german}
+            {verdict}
           </Span>
-          {meaning !== '' && (
-            <>
-              {' means '}
-              <Span bold>{english}</Span>.
-            </>
-          )}
+          {before}
+          <Span german bold>
+            {solution.german}
+          </Span>
+          {after}
         </AppText>
         {children}
       </Card>

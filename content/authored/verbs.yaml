@@ -79,7 +79,7 @@
   english: register, registers, registered, registered, registering
   frame: für den Kurs | for the course
   topics: [school]
-  note: 'On a computer it means "to log in".'
+  note: 'On a computer it means “to log in”.'
 
 - verb: anprobieren
   means: to try on
@@ -102,7 +102,7 @@
   english: have a look, has a look, had a look, had a look, having a look
   frame: die Fotos | at the photos
   topics: [leisure, shopping]
-  note: 'The pronoun is dative: *Ich sehe mir die Fotos an.* With a film or a match it means "to watch".'
+  note: 'The pronoun is dative: *Ich sehe mir die Fotos an.* With a film or a match it means “to watch”.'
 
 - verb: antworten
   means: to answer
@@ -118,7 +118,7 @@
   english: get dressed, gets dressed, got dressed, got dressed, getting dressed
   frame: schnell | quickly
   topics: [daily]
-  note: 'Without *sich* it means "to put on" clothes: *Ich ziehe die Jacke an.*'
+  note: 'Without *sich* it means “to put on” clothes: *Ich ziehe die Jacke an.*'
 
 - verb: arbeiten
   means: to work
@@ -133,7 +133,7 @@
   english: be annoyed
   frame: über den Lärm | about the noise
   topics: [feelings]
-  note: 'Without *sich* it means "to annoy" someone.'
+  note: 'Without *sich* it means “to annoy” someone.'
 
 - verb: atmen
   means: to breathe
@@ -199,7 +199,7 @@
   english: switch off, switches off, switched off, switched off, switching off
   frame: den Fernseher | the television
   topics: [daily]
-  note: 'It also means "to agree on": *Wir machen einen Termin aus.*'
+  note: 'It also means “to agree on”: *Wir machen einen Termin aus.*'
 
 - verb: sich ausruhen
   means: to rest
@@ -222,7 +222,7 @@
   english: get off, gets off, got off, got off, getting off
   frame: am Bahnhof | at the station
   topics: [travel]
-  note: 'With a car it means "to get out".'
+  note: 'With a car it means “to get out”.'
 
 - verb: sich ausziehen
   means: to get undressed
@@ -230,7 +230,7 @@
   english: get undressed, gets undressed, got undressed, got undressed, getting undressed
   frame: im Badezimmer | in the bathroom
   topics: [daily]
-  note: 'Without *sich* it means "to take off" clothes or, with *sein*, "to move out": *Er ist ausgezogen.*'
+  note: 'Without *sich* it means “to take off” clothes or, with *sein*, “to move out”: *Er ist ausgezogen.*'
 
 - verb: backen
   means: to bake
@@ -247,7 +247,7 @@
   english: have a bath, has a bath, had a bath, had a bath, having a bath
   frame: jeden Abend | every evening
   topics: [daily, health]
-  note: 'It also means "to go for a swim": *Wir baden im See.*'
+  note: 'It also means “to go for a swim”: *Wir baden im See.*'
 
 - verb: bauen
   means: to build
@@ -284,7 +284,7 @@
   english: receive, receives, received, received
   frame: einen Brief | a letter
   topics: [basics]
-  note: 'It is the everyday word for "to get" something. It never means "to become", which is *werden*.'
+  note: 'It is the everyday word for “to get” something. It never means “to become”, which is *werden*.'
 
 - verb: benutzen
   means: to use
@@ -327,7 +327,7 @@
   english: visit, visits, visited, visited, visiting
   frame: '{mein}e Eltern | {my} parents'
   topics: [people, travel]
-  note: 'With a school or a course it means "to attend": *Ich besuche einen Deutschkurs.*'
+  note: 'With a school or a course it means “to attend”: *Ich besuche einen Deutschkurs.*'
 
 - verb: sich bewerben
   means: to apply (for a job)
@@ -349,7 +349,7 @@
   english: offer, offers, offered, offered, offering
   frame: guten Service | good service
   topics: [shopping, work]
-  note: 'At an auction it means "to bid". To offer someone a drink or help, use *anbieten*.'
+  note: 'At an auction it means “to bid”. To offer someone a drink or help, use *anbieten*.'
 
 - verb: bitten
   means: to ask for
@@ -372,7 +372,7 @@
   english: fry, fries, fried, fried, frying
   frame: den Fisch in der Pfanne | the fish in the pan
   topics: [food]
-  note: 'For meat in the oven it means "to roast".'
+  note: 'For meat in the oven it means “to roast”.'
 
 - verb: brauchen
   means: to need
@@ -388,7 +388,7 @@
   english: bring, brings, brought, brought, bringing
   frame: den Gästen Wasser | the guests water
   topics: [basics]
-  note: 'It also means "to take" someone or something to a place: *Ich bringe dich zum Bahnhof.*'
+  note: 'It also means “to take” someone or something to a place: *Ich bringe dich zum Bahnhof.*'
 
 - verb: buchen
   means: to book
@@ -419,7 +419,7 @@
   english: last, lasts, lasted, lasted
   frame: eine Stunde | an hour
   topics: [travel, basics]
-  note: 'It often means "to take" time: *Wie lange dauert die Fahrt?*'
+  note: 'It often means “to take” time: *Wie lange dauert die Fahrt?*'
 
 - verb: denken
   means: to think
@@ -441,7 +441,7 @@
   english: press, presses, pressed, pressed, pressing
   frame: den Knopf | the button
   topics: [daily]
-  note: 'On a door, *drücken* means "push" and *ziehen* means "pull".'
+  note: 'On a door, *drücken* means “push” and *ziehen* means “pull”.'
 
 - verb: dürfen
   means: to be allowed to
@@ -452,7 +452,7 @@
   english: be allowed to
   frame: ins Kino | go to the cinema
   topics: [basics]
-  note: '*Ich darf nicht* means "I must not". With a second verb the perfect is *Ich habe gehen dürfen.*'
+  note: '*Ich darf nicht* means “I must not”. With a second verb the perfect is *Ich habe gehen dürfen.*'
 
 - verb: duschen
   means: to shower
@@ -468,7 +468,7 @@
   english: shop, shops, shopped, shopped, shopping
   frame: im Supermarkt | at the supermarket
   topics: [shopping, food]
-  note: '*Ich gehe einkaufen* means "I go shopping".'
+  note: '*Ich gehe einkaufen* means “I go shopping”.'
 
 - verb: einladen
   means: to invite
@@ -490,7 +490,7 @@
   english: get on, gets on, got on, got on, getting on
   frame: in den Bus | the bus
   topics: [travel]
-  note: 'With a car it means "to get in".'
+  note: 'With a car it means “to get in”.'
 
 - verb: empfehlen
   means: to recommend
@@ -521,7 +521,7 @@
   english: apologise, apologises, apologised, apologised, apologising
   frame: für den Fehler | for the mistake
   topics: [talking, people]
-  note: 'Without *sich* it means "to excuse": *Entschuldigen Sie!*'
+  note: 'Without *sich* it means “to excuse”: *Entschuldigen Sie!*'
 
 - verb: sich erinnern
   means: to remember
@@ -529,7 +529,7 @@
   english: remember, remembers, remembered, remembered
   frame: an den Urlaub | the holiday
   topics: [feelings]
-  note: 'Without *sich* it means "to remind".'
+  note: 'Without *sich* it means “to remind”.'
 
 - verb: erklären
   means: to explain
@@ -587,7 +587,7 @@
   english: be missing
   frame: auf dem Foto | from the photo
   topics: [school, basics]
-  note: 'At school or work it means "to be absent". *Du fehlst mir* means "I miss you".'
+  note: 'At school or work it means “to be absent”. *Du fehlst mir* means “I miss you”.'
 
 - verb: feiern
   means: to celebrate
@@ -639,7 +639,7 @@
   english: be pleased
   frame: über das Geschenk | with the present
   topics: [feelings]
-  note: 'With *auf* it means "to look forward to": *Ich freue mich auf die Ferien.*'
+  note: 'With *auf* it means “to look forward to”: *Ich freue mich auf die Ferien.*'
 
 - verb: frühstücken
   means: to have breakfast
@@ -661,7 +661,7 @@
   english: give, gives, gave, given, giving
   frame: dem Kind einen Apfel | the child an apple
   topics: [basics]
-  note: '*Es gibt* means "there is" or "there are".'
+  note: '*Es gibt* means “there is” or “there are”.'
 
 - verb: gefallen
   means: to please
@@ -670,7 +670,7 @@
   english: please, pleases, pleased, pleased
   frame: den Gästen | the guests
   topics: [feelings, shopping]
-  note: 'It is the usual way to say you like something: *Es gefällt mir* means "I like it". The person is in the dative.'
+  note: 'It is the usual way to say you like something: *Es gefällt mir* means “I like it”. The person is in the dative.'
 
 - verb: gehen
   means: to go
@@ -709,7 +709,7 @@
   english: believe, believes, believed, believed
   frame: die Geschichte | the story
   topics: [feelings]
-  note: 'The person you believe is in the dative: *Ich glaube dir.* It also means "to think" that something is so.'
+  note: 'The person you believe is in the dative: *Ich glaube dir.* It also means “to think” that something is so.'
 
 - verb: gratulieren
   means: to congratulate
@@ -741,7 +741,7 @@
   english: hold, holds, held, held, holding
   frame: das Baby | the baby
   topics: [basics]
-  note: 'Of a vehicle it means "to stop": *Der Bus hält hier.*'
+  note: 'Of a vehicle it means “to stop”: *Der Bus hält hier.*'
 
 - verb: hassen
   means: to hate
@@ -756,7 +756,7 @@
   english: get married, gets married, got married, got married, getting married
   frame: in der Kirche | in church
   topics: [people]
-  note: 'It also means "to marry" someone, with no preposition: *Er heiratet seine Freundin.*'
+  note: 'It also means “to marry” someone, with no preposition: *Er heiratet seine Freundin.*'
 
 - verb: heißen
   means: to be called
@@ -764,7 +764,7 @@
   english: be called
   frame: Müller | Müller
   topics: [people, basics]
-  note: 'It also means "to mean": *Was heißt das?*'
+  note: 'It also means “to mean”: *Was heißt das?*'
 
 - verb: helfen
   means: to help
@@ -801,7 +801,7 @@
   english: hear, hears, heard, heard
   frame: eine Stimme | a voice
   topics: [health, talking]
-  note: 'With music or the radio it means "to listen to": *Ich höre Musik.*'
+  note: 'With music or the radio it means “to listen to”: *Ich höre Musik.*'
 
 - verb: husten
   means: to cough
@@ -838,7 +838,7 @@
   english: get to know, gets to know, got to know, come to know, getting to know
   frame: die Nachbarn | the neighbours
   topics: [people]
-  note: 'It also means "to meet" someone for the first time. It may be written as two words: *kennen lernen*.'
+  note: 'It also means “to meet” someone for the first time. It may be written as two words: *kennen lernen*.'
 
 - verb: klettern
   means: to climb
@@ -854,7 +854,7 @@
   english: cook, cooks, cooked, cooked, cooking
   frame: Nudeln | pasta
   topics: [food]
-  note: 'Of water it means "to boil".'
+  note: 'Of water it means “to boil”.'
 
 - verb: kommen
   means: to come
@@ -873,7 +873,7 @@
   fixedEnglish: { present: can }
   frame: Deutsch | speak German
   topics: [basics]
-  note: '*Ich könnte* is the polite or unsure "I could". With a second verb the perfect is *Ich habe kommen können.*'
+  note: '*Ich könnte* is the polite or unsure “I could”. With a second verb the perfect is *Ich habe kommen können.*'
 
 - verb: kosten
   means: to cost
@@ -882,7 +882,7 @@
   english: cost, costs, cost, cost
   frame: zehn Euro | ten euros
   topics: [shopping]
-  note: 'It also means "to taste" food to see what it is like: *Ich koste die Suppe.*'
+  note: 'It also means “to taste” food to see what it is like: *Ich koste die Suppe.*'
 
 - verb: sich kümmern
   means: to take care of
@@ -912,7 +912,7 @@
   english: leave behind, leaves behind, left behind, left behind
   frame: das Gepäck im Hotel | the luggage at the hotel
   topics: [basics]
-  note: 'With a second verb it means "to let" or "to have something done": *Ich lasse die Kinder spielen.*'
+  note: 'With a second verb it means “to let” or “to have something done”: *Ich lasse die Kinder spielen.*'
 
 - verb: laufen
   means: to run
@@ -920,7 +920,7 @@
   english: run, runs, ran, run, running
   frame: durch den Park | through the park
   topics: [leisure]
-  note: 'In everyday speech it also means "to walk".'
+  note: 'In everyday speech it also means “to walk”.'
 
 - verb: leben
   means: to live
@@ -928,7 +928,7 @@
   english: live, lives, lived, lived, living
   frame: im Ausland | abroad
   topics: [people, health]
-  note: 'It also means "to be alive". For your address, use *wohnen*.'
+  note: 'It also means “to be alive”. For your address, use *wohnen*.'
 
 - verb: legen
   means: to put (lay flat)
@@ -936,7 +936,7 @@
   english: put, puts, put, put, putting
   frame: das Buch auf den Tisch | the book on the table
   topics: [daily]
-  note: 'With *sich* it means "to lie down": *Ich lege mich auf das Sofa.*'
+  note: 'With *sich* it means “to lie down”: *Ich lege mich auf das Sofa.*'
 
 - verb: lernen
   means: to learn
@@ -988,7 +988,7 @@
   english: make, makes, made, made, making
   frame: einen Salat | a salad
   topics: [basics]
-  note: 'It just as often means "to do": *Ich mache meine Hausaufgaben.*'
+  note: 'It just as often means “to do”: *Ich mache meine Hausaufgaben.*'
 
 - verb: malen
   means: to paint
@@ -1004,7 +1004,7 @@
   english: memorise, memorises, memorised, memorised
   frame: die Nummer | the number
   topics: [school, feelings]
-  note: 'The pronoun is dative: *Ich merke mir die Nummer.* Without *sich* it means "to notice".'
+  note: 'The pronoun is dative: *Ich merke mir die Nummer.* Without *sich* it means “to notice”.'
 
 - verb: mieten
   means: to rent
@@ -1050,7 +1050,7 @@
   english: like, likes, liked, liked
   frame: Schokolade | chocolate
   topics: [feelings, basics, food]
-  note: '*Ich möchte*, "I would like", is its Konjunktiv II and the polite way to ask for something.'
+  note: '*Ich möchte*, “I would like”, is its Konjunktiv II and the polite way to ask for something.'
 
 - verb: müssen
   means: to have to
@@ -1061,7 +1061,7 @@
   english: have to, has to, had to, had to
   frame: nach Hause | go home
   topics: [basics]
-  note: '*Ich muss nicht* means "I do not have to". With a second verb the perfect is *Ich habe gehen müssen.*'
+  note: '*Ich muss nicht* means “I do not have to”. With a second verb the perfect is *Ich habe gehen müssen.*'
 
 - verb: nehmen
   means: to take
@@ -1098,7 +1098,7 @@
   english: fit, fits, fitted, fitted
   frame: in den Koffer | in the suitcase
   topics: [shopping]
-  note: 'The person is in the dative: *Die Hose passt mir.* It also means "to suit".'
+  note: 'The person is in the dative: *Die Hose passt mir.* It also means “to suit”.'
 
 - verb: planen
   means: to plan
@@ -1121,7 +1121,7 @@
   english: clean, cleans, cleaned, cleaned, cleaning
   frame: die Fenster | the windows
   topics: [daily]
-  note: 'With teeth it means "to brush": *Ich putze mir die Zähne.*'
+  note: 'With teeth it means “to brush”: *Ich putze mir die Zähne.*'
 
 - verb: raten
   means: to guess
@@ -1129,7 +1129,7 @@
   english: guess, guesses, guessed, guessed, guessing
   frame: richtig | correctly
   topics: [feelings, leisure]
-  note: 'With a person in the dative it means "to advise": *Was rätst du mir?*'
+  note: 'With a person in the dative it means “to advise”: *Was rätst du mir?*'
 
 - verb: rauchen
   means: to smoke
@@ -1188,7 +1188,7 @@
   english: call out, calls out, called out, called out, calling out
   frame: um Hilfe | for help
   topics: [talking]
-  note: 'It also means "to call" a doctor or a taxi. To phone someone is *anrufen*.'
+  note: 'It also means “to call” a doctor or a taxi. To phone someone is *anrufen*.'
 
 - verb: sagen
   means: to say
@@ -1240,7 +1240,7 @@
   english: taste good, tastes good, tasted good, tasted good
   frame: auch ohne Zucker | even without sugar
   topics: [food]
-  note: 'Alone it means "to taste good"; an adjective says how: *Es schmeckt süß.* The person is in the dative: *Es schmeckt mir.*'
+  note: 'Alone it means “to taste good”; an adjective says how: *Es schmeckt süß.* The person is in the dative: *Es schmeckt mir.*'
 
 - verb: schneiden
   means: to cut
@@ -1314,7 +1314,7 @@
   fixedEnglish: { konjunktiv2: should }
   frame: zum Arzt | go to the doctor
   topics: [basics]
-  note: '*Ich sollte* means both "I was supposed to" and "I should". With a second verb the perfect is *Ich habe gehen sollen.*'
+  note: '*Ich sollte* means both “I was supposed to” and “I should”. With a second verb the perfect is *Ich habe gehen sollen.*'
 
 - verb: sparen
   means: to save (money)
@@ -1350,7 +1350,7 @@
   english: stand, stands, stood, stood, standing
   frame: an der Haltestelle | at the bus stop
   topics: [basics]
-  note: 'Of clothes it means "to suit": *Das Kleid steht dir.* In southern Germany, Austria and Switzerland the perfect takes *sein*.'
+  note: 'Of clothes it means “to suit”: *Das Kleid steht dir.* In southern Germany, Austria and Switzerland the perfect takes *sein*.'
 
 - verb: stellen
   means: to put (upright)
@@ -1358,7 +1358,7 @@
   english: put, puts, put, put, putting
   frame: die Flasche auf den Tisch | the bottle on the table
   topics: [daily]
-  note: '*Eine Frage stellen* means "to ask a question".'
+  note: '*Eine Frage stellen* means “to ask a question”.'
 
 - verb: sterben
   means: to die
@@ -1396,7 +1396,7 @@
   english: share, shares, shared, shared, sharing
   frame: die Pizza mit Freunden | the pizza with friends
   topics: [people, food]
-  note: 'It also means "to divide".'
+  note: 'It also means “to divide”.'
 
 - verb: teilnehmen
   means: to take part
@@ -1418,7 +1418,7 @@
   english: wear, wears, wore, worn, wearing
   frame: Jeans | jeans
   topics: [shopping, daily]
-  note: 'It just as often means "to carry": *Ich trage den Koffer.*'
+  note: 'It just as often means “to carry”: *Ich trage den Koffer.*'
 
 - verb: träumen
   means: to dream
@@ -1433,7 +1433,7 @@
   english: meet, meets, met, met, meeting
   frame: '{mein}e Freunde im Café | {my} friends at the café'
   topics: [people]
-  note: 'For meeting up it is often reflexive: *Wir treffen uns im Café.* It also means "to hit" a target.'
+  note: 'For meeting up it is often reflexive: *Wir treffen uns im Café.* It also means “to hit” a target.'
 
 - verb: trinken
   means: to drink
@@ -1499,7 +1499,7 @@
   english: move house, moves house, moved house, moved house, moving house
   frame: mit {mein}er Familie | with {my} family
   topics: [daily]
-  note: 'With *sich* and *haben* it means "to get changed".'
+  note: 'With *sich* and *haben* it means “to get changed”.'
 
 - verb: sich umziehen
   means: to get changed
@@ -1507,7 +1507,7 @@
   english: get changed, gets changed, got changed, got changed, getting changed
   frame: für die Party | for the party
   topics: [daily]
-  note: 'Without *sich*, and with *sein*, it means "to move house".'
+  note: 'Without *sich*, and with *sein*, it means “to move house”.'
 
 - verb: unterrichten
   means: to teach
@@ -1529,7 +1529,7 @@
   english: earn, earns, earned, earned, earning
   frame: viel Geld | a lot of money
   topics: [work]
-  note: 'It also means "to deserve".'
+  note: 'It also means “to deserve”.'
 
 - verb: vergessen
   means: to forget
@@ -1558,7 +1558,7 @@
   english: hurt {myself}, hurts {myself}, hurt {myself}, hurt {myself}
   frame: beim Fußball | playing football
   topics: [health]
-  note: 'Without *sich* it means "to hurt" someone else.'
+  note: 'Without *sich* it means “to hurt” someone else.'
 
 - verb: sich verlieben
   means: to fall in love
@@ -1624,7 +1624,7 @@
   english: introduce, introduces, introduced, introduced, introducing
   frame: '{mein}e Familie | {my} family'
   topics: [people, work]
-  note: '*Ich stelle mich vor* means "I introduce myself". With a dative pronoun it means "to imagine": *Ich stelle mir das vor.*'
+  note: '*Ich stelle mich vor* means “I introduce myself”. With a dative pronoun it means “to imagine”: *Ich stelle mir das vor.*'
 
 - verb: wachsen
   means: to grow
@@ -1639,7 +1639,7 @@
   english: choose, chooses, chose, chosen, choosing
   frame: eine Farbe | a colour
   topics: [shopping]
-  note: 'It also means "to vote" and "to dial".'
+  note: 'It also means “to vote” and “to dial”.'
 
 - verb: wandern
   means: to hike
@@ -1700,7 +1700,7 @@
   english: repeat, repeats, repeated, repeated, repeating
   frame: den Satz | the sentence
   topics: [school, talking]
-  note: 'At school it also means "to revise".'
+  note: 'At school it also means “to revise”.'
 
 - verb: wissen
   means: to know (a fact)
@@ -1728,7 +1728,7 @@
   english: want, wants, wanted, wanted
   frame: nach Hause | to go home
   topics: [basics]
-  note: '*Ich will* means "I want", not "I will". With a second verb the perfect is *Ich habe gehen wollen.*'
+  note: '*Ich will* means “I want”, not “I will”. With a second verb the perfect is *Ich habe gehen wollen.*'
 
 - verb: sich wünschen
   means: to wish for
@@ -1780,7 +1780,7 @@
   english: pull, pulls, pulled, pulled, pulling
   frame: den Wagen | the cart
   topics: [basics]
-  note: 'With *sein* it means "to move" to a new home: *Ich bin nach Berlin gezogen.*'
+  note: 'With *sein* it means “to move” to a new home: *Ich bin nach Berlin gezogen.*'
 
 - verb: zuhören
   means: to listen
