@@ -1,8 +1,7 @@
 import { StyleSheet, Text } from 'react-native';
-import { browserTextScale } from '../device/browser';
+import { browserTextScale, inGerman } from '../device/browser';
 import { colours, fonts, fontSizes } from '../theme';
 
-const GERMAN = { lang: 'de', accessibilityLanguage: 'de' };
 const MAX_TEXT_SCALE = 2;
 
 /** `maxScale` caps the system's text size; an `exactSize` has it worked in already. */
@@ -30,7 +29,7 @@ export default function AppText({
         capitals && styles.capitals,
         style,
       ]}
-      {...(german && GERMAN)}
+      {...(german && inGerman)}
       {...props}
     />
   );
@@ -39,7 +38,7 @@ export default function AppText({
 /** A stretch inside an AppText, which keeps its size. */
 export function Span({ bold, german, colour, children }) {
   return (
-    <Text style={[bold && styles.bold, colour && { color: colour }]} {...(german && GERMAN)}>
+    <Text style={[bold && styles.bold, colour && { color: colour }]} {...(german && inGerman)}>
       {children}
     </Text>
   );

@@ -1,15 +1,28 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colours, space } from '../theme';
 import AppText from './AppText';
 
-export default function Badge({ size = 'caption', ground = colours.answer, style, ...props }) {
+export default function Badge({ size = 'caption', white, style, ...props }) {
   return (
-    <View style={[styles.badge, { backgroundColor: ground }, style]}>
-      <AppText size={size} bold centred colour={colours.navy} {...props} />
-    </View>
+    <AppText
+      size={size}
+      bold
+      centred
+      colour={colours.navy}
+      style={[styles.badge, white && styles.white, style]}
+      {...props}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  badge: { borderRadius: 6, paddingHorizontal: space.s, paddingVertical: 3, maxWidth: '100%' },
+  badge: {
+    maxWidth: '100%',
+    borderRadius: 6,
+    overflow: 'hidden',
+    paddingHorizontal: space.s,
+    paddingVertical: 3,
+    backgroundColor: colours.answer,
+  },
+  white: { backgroundColor: colours.white },
 });

@@ -25,7 +25,7 @@ export default function HomeSummary({ summary }) {
             <AppText size="caption" bold capitals colour={colours.white}>
               {label}
             </AppText>
-            <Badge ground={colours.white} style={styles.value}>
+            <Badge white style={styles.value}>
               {figure}
             </Badge>
           </View>

@@ -9,36 +9,36 @@ import Tappable from './Tappable';
 export default function ListRow({ verbId, aside, action, children, testID }) {
   const navigation = useNavigation();
   const { hasLargeText } = useRoom();
-  const content = (
-    <View style={[styles.content, !hasLargeText && row]}>
-      <View style={[styles.words, !hasLargeText && styles.fill]}>{children}</View>
-      {aside && <View style={hasLargeText ? styles.asideBelow : styles.aside}>{aside}</View>}
-    </View>
+  const Inside = verbId ? Tappable : View;
+  const open = verbId && (() => navigation.navigate('VerbDetail', { verbId }));
+  const inside = (
+    <Inside
+      testID={testID}
+      style={[styles.inside, action ? styles.fill : styles.card]}
+      onPress={open}
+    >
+      <View style={styles.words}>
+        {children}
+        {hasLargeText && aside}
+      </View>
+      {!hasLargeText && aside && <View style={styles.aside}>{aside}</View>}
+      {verbId && !action && <Icon name="chevron-forward" size={18} />}
+    </Inside>
   );
+  if (!action) return inside;
   return (
-    <View testID={testID} style={styles.card}>
-      {verbId ? (
-        <Tappable
-          style={styles.inside}
-          onPress={() => navigation.navigate('VerbDetail', { verbId })}
-        >
-          {content}
-          {!action && <Icon name="chevron-forward" size={18} />}
-        </Tappable>
-      ) : (
-        <View style={styles.inside}>{content}</View>
-      )}
+    <View style={[styles.card, styles.withAction]}>
+      {inside}
       {action}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { ...raised, ...row, gap: 0, backgroundColor: colours.paper },
-  inside: { ...row, flex: 1, paddingHorizontal: space.m, paddingVertical: 10 },
-  content: { flex: 1, gap: space.xs },
-  words: { gap: 2 },
+  card: { ...raised, backgroundColor: colours.paper },
+  withAction: { ...row, gap: 0 },
+  inside: { ...row, paddingHorizontal: space.m, paddingVertical: 10 },
   fill: { flex: 1 },
+  words: { flex: 1, gap: 2 },
   aside: { alignItems: 'flex-end', gap: 2 },
-  asideBelow: { alignItems: 'flex-start' },
 });

@@ -1,4 +1,4 @@
-import { clauseOf, formOf, phraseOf } from './german';
+import { chunksOf } from './german';
 import { PERSONS, TENSES } from './grammar';
 import { verbs, withoutSich } from './verbs';
 
@@ -11,18 +11,28 @@ const PERSONS_BY_PRONOUN = new Map([
   ['sie', ['sie', 'er']],
 ]);
 
+// Ranks add up, and lower is better: a whole word beats its beginning, which beats a part of it.
+const [WHOLE, BEGINNING, PART] = [0, 10, 20];
+const [AS_FORM, AS_ENGLISH_FORM, WITHOUT_ITS_PREFIX] = [2, 4, 3];
+
 /** `spelt` keeps "zählen" apart from "zahlen"; `loose` is the same for ä, ae and a. */
 function keysOf(text) {
   const spelt = text.replace(/[äöüß]/g, (letter) => SPELT_OUT[letter]);
   return { spelt, loose: spelt.replace(/([aou])e/g, '$1') };
 }
 
-const tidy = (text) =>
-  text.slice(0, MAX_QUERY_LENGTH).normalize('NFC').toLowerCase().trim().replace(/\s+/g, ' ');
-
-// Lower is better. A whole word beats its beginning, which beats a part of it.
-const [WHOLE, BEGINNING, PART] = [0, 10, 20];
-const [AS_HEADWORD, AS_FORM, AS_ENGLISH_FORM] = [0, 2, 4];
+function parseQuery(typed) {
+  const text = typed
+    .slice(0, MAX_QUERY_LENGTH)
+    .normalize('NFC')
+    .toLowerCase()
+    .trim()
+    .replace(/\s+/g, ' ');
+  const words = text.split(' ');
+  const persons = words.length > 1 && PERSONS_BY_PRONOUN.get(words[0]);
+  const formKeys = keysOf(words.slice(persons ? 1 : 0).join(' '));
+  return { text, keys: keysOf(text), persons, formKeys, formWords: formKeys.loose.split(' ') };
+}
 
 function germanFit(term, query) {
   const at = term.loose.indexOf(query.loose);
@@ -31,79 +41,86 @@ function germanFit(term, query) {
   return (term.loose === query.loose ? WHOLE : at === 0 ? BEGINNING : PART) + umlautsDiffer;
 }
 
-function englishFit(english, text) {
-  const sense = english.replace(/ \(.*\)/, '');
-  if ([text, `to ${text}`].includes(english)) return WHOLE;
-  if ([text, `to ${text}`].includes(sense)) return WHOLE + 1;
-  if (` ${english}`.includes(` ${text}`)) return BEGINNING + 1;
-  return english.includes(text) ? PART + 1 : Infinity;
+function englishFit({ meaning, sense, verb }, text) {
+  const isText = (english) => english === text || english === `to ${text}`;
+  if (isText(meaning)) return WHOLE;
+  if (isText(sense)) return WHOLE + 1;
+  if (verb.englishParts.includes(text)) return WHOLE + AS_ENGLISH_FORM;
+  if (!meaning.includes(text)) return Infinity;
+  return (` ${meaning}`.includes(` ${text}`) ? BEGINNING : PART) + 1;
 }
 
-const cellsOf = (verb) =>
-  TENSES.flatMap((tense) =>
-    PERSONS.map((person) => ({ tense, person, ...keysOf(formOf(verb, tense, person)) })),
+function formsOf(verb) {
+  const cells = TENSES.flatMap((tense) =>
+    PERSONS.map((person) => {
+      const chunks = chunksOf(verb, tense, person);
+      const keys = keysOf(chunks.slice(1).join(' '));
+      const finite = verb.finite[tense] && keysOf(chunks[1]);
+      return { form: chunks.join(' '), tense, person, keys, finite, needsPhrase: !finite };
+    }),
   );
+  const loneWords = [verb.pastParticiple, ...Object.values(verb.variants ?? {})];
+  return [...cells, ...loneWords.map((form) => ({ form, keys: keysOf(form) }))];
+}
+
+function formFit({ keys, finite, person, needsPhrase }, { formKeys, formWords, persons }) {
+  // "habe" alone would find every verb's perfect.
+  if (needsPhrase && formWords.length === 1) return Infinity;
+  const finiteFit = finite ? germanFit(finite, formKeys) + WITHOUT_ITS_PREFIX : Infinity;
+  const fit = Math.min(germanFit(keys, formKeys), finiteFit);
+  // Inside a form, a short query would find stray endings.
+  if (fit >= PART && formWords.length === 1) return Infinity;
+  return fit + AS_FORM + (persons && !persons.includes(person) ? 1 : 0);
+}
 
 function indexVerb(verb) {
-  const finiteWords = Object.values(verb.finite).flat();
-  const variants = Object.values(verb.variants ?? {});
-  const ownWords = [...new Set([...finiteWords, ...variants, verb.pastParticiple])];
+  const plain = withoutSich(verb.infinitive);
+  const ownWords = [
+    plain,
+    verb.pastParticiple,
+    ...Object.values(verb.finite),
+    ...Object.values(verb.variants ?? {}),
+  ];
+  const meaning = verb.english.toLowerCase();
   return {
     verb,
-    headwords: [verb.infinitive, withoutSich(verb.infinitive)].map(keysOf),
-    english: verb.english.toLowerCase(),
-    ownWords: keysOf([verb.infinitive, ...ownWords].join(' ')).loose,
+    meaning,
+    sense: meaning.replace(/ \(.*\)/, ''),
+    headwords: [...new Set([verb.infinitive, plain])].map(keysOf),
+    ownWords: keysOf(`,${ownWords}`).loose,
   };
+}
+
+function bestMatch(entry, query) {
+  const { verb, headwords, ownWords } = entry;
+  let best = {
+    verb,
+    rank: Math.min(
+      englishFit(entry, query.text),
+      ...headwords.map((headword) => germanFit(headword, query.keys)),
+    ),
+  };
+  // Conjugating is the costly part, so only a verb with one of the query's words gets that far.
+  const isCandidate = query.formWords.some(
+    (word) => word.length > 1 && ownWords.includes(`,${word}`),
+  );
+  if (!isCandidate) return best;
+  for (const cell of (entry.forms ??= formsOf(verb))) {
+    const rank = formFit(cell, query);
+    if (rank < best.rank) best = { verb, rank, form: cell.form, tense: cell.tense };
+  }
+  return best;
 }
 
 let index;
 
-function formMatches(verb, text) {
-  const [first, ...rest] = text.split(' ');
-  const persons = rest.length > 0 && PERSONS_BY_PRONOUN.get(first);
-  const query = keysOf(persons ? rest.join(' ') : text);
-  const isPhrase = query.loose.includes(' ');
-  const cells = cellsOf(verb)
-    .filter(({ tense }) => isPhrase || verb.finite[tense])
-    .map((cell) => {
-      const word = keysOf(clauseOf(verb, cell.tense, cell.person).finite);
-      // "steht" is a whole form of stehen, and only the start of one of aufstehen.
-      const fit = Math.min(germanFit(cell, query), germanFit(word, query) + 3);
-      const misfit = persons && !persons.includes(cell.person) ? 1 : 0;
-      const form = phraseOf(verb, cell.tense, cell.person);
-      return { rank: fit + AS_FORM + misfit, form, tense: cell.tense };
-    });
-  const loneWords = [verb.pastParticiple, ...Object.values(verb.variants ?? {})].map((form) => ({
-    rank: germanFit(keysOf(form), query) + AS_FORM,
-    form,
-  }));
-  // Inside a form, any short query would find a stray ending.
-  return [...cells, ...loneWords].filter(({ rank }) => rank < PART);
-}
-
-function bestMatch({ verb, headwords, english, ownWords }, text, query) {
-  const plain = Math.min(
-    ...headwords.map((headword) => germanFit(headword, query) + AS_HEADWORD),
-    englishFit(english, text),
-    verb.englishParts.includes(text) ? WHOLE + AS_ENGLISH_FORM : Infinity,
-  );
-  // Conjugating is the costly part, so only a verb with one of the query's words gets that far.
-  const mayHaveForm = query.loose.split(' ').some((word) => ownWords.includes(word));
-  const forms = mayHaveForm && plain > WHOLE ? formMatches(verb, text) : [];
-  return forms.reduce((best, match) => (match.rank < best.rank ? { verb, ...match } : best), {
-    verb,
-    rank: plain,
-  });
-}
-
 /** Matches as { verb, form?, tense? }, best first. `form` is set where a conjugated form matched. */
 export function searchVerbs(typed) {
-  const text = tidy(typed);
-  if (text === '') return verbs.map((verb) => ({ verb }));
+  const query = parseQuery(typed);
+  if (query.text === '') return verbs.map((verb) => ({ verb }));
   index ??= verbs.map(indexVerb);
-  const query = keysOf(text);
   return index
-    .map((entry) => bestMatch(entry, text, query))
+    .map((entry) => bestMatch(entry, query))
     .filter(({ rank }) => rank < Infinity)
     .sort((a, b) => a.rank - b.rank);
 }

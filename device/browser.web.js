@@ -13,3 +13,6 @@ export function useLeavePageWarning(isActive) {
     return () => window.removeEventListener('beforeunload', warn);
   }, [isActive]);
 }
+
+// Not the lang prop, for which react-native-web builds two Intl.Locale objects on every render.
+export const inGerman = { ref: (element) => element?.setAttribute('lang', 'de') };

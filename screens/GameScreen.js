@@ -41,7 +41,7 @@ export default function GameScreen({ navigation, route }) {
   const rules = rulesOf(setup.game);
   const { progress, failure, isReady } = useProgress();
   const { changeSettings } = useProgressActions();
-  const { round, respond, advance, toggleBank, outcome } = useRound(setup);
+  const { round, answer, respond, advance, toggleBank, outcome } = useRound(setup);
   const finished = isFinished(round);
   const quitGuard = useQuitGuard(!finished);
   const isSettled = useIsSettled(round.position);
@@ -60,10 +60,10 @@ export default function GameScreen({ navigation, route }) {
     if (soundOn && isSettled) prepareChimes();
   }, [soundOn, isSettled]);
 
-  const answer = currentAnswer(round);
+  const isCounted = Boolean(currentAnswer(round));
   const isHeld = heldPosition === round.position || showsHelp || quitGuard.isAsking;
   const movesOn =
-    answer && isReady && isInForeground && !isHeld && !hasScreenReader && !rules.waitsForNext;
+    isCounted && isReady && isInForeground && !isHeld && !hasScreenReader && !rules.waitsForNext;
   const delay = answer?.correct ? AFTER_RIGHT_MS : AFTER_MISS_MS;
 
   const GameView = VIEWS[rules.id];
@@ -72,6 +72,7 @@ export default function GameScreen({ navigation, route }) {
     round,
     item: currentItem(round),
     answer,
+    isCounted,
     progress,
     isSettled,
     hasScreenReader,
@@ -109,7 +110,7 @@ export default function GameScreen({ navigation, route }) {
       <View style={isReady ? styles.fill : styles.hidden}>
         {!finished && <GameView key={round.position} turn={turn} />}
         <Footer>
-          <NextButton disabled={!answer} delay={movesOn ? delay : null} onPress={advance} />
+          <NextButton disabled={!isCounted} delay={movesOn ? delay : null} onPress={advance} />
         </Footer>
       </View>
       {showsHelp && (

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import AppText, { Span } from '../components/AppText';
 import Card from '../components/Card';
 import ConjugationTable from '../components/ConjugationTable';
@@ -25,6 +26,8 @@ export default function VerbDetailScreen({ route }) {
   const verb = findVerb(route.params.verbId);
   const { progress, failure, isReady } = useProgress();
   const { toggleInBank } = useProgressActions();
+  // The tables below the fold follow a frame later.
+  const tenses = useDeferredValue(TENSES, TENSES.slice(0, 2));
   return (
     <Screen title="Verb Detail">
       <ScrollingBody>
@@ -45,7 +48,7 @@ export default function VerbDetailScreen({ route }) {
           <Fact label="Topics">{topicNames(verb.topicIds).join(', ')}</Fact>
           {verb.note && <MixedText maxScale={1.8}>{verb.note}</MixedText>}
         </Card>
-        {TENSES.map((tense) => (
+        {tenses.map((tense) => (
           <ConjugationTable key={tense} verb={verb} tense={tense} />
         ))}
       </ScrollingBody>

@@ -1,5 +1,5 @@
 import debounce from 'lodash.debounce';
-import { memo, useEffect, useMemo, useState } from 'react';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import AppText, { Span } from '../components/AppText';
 import Badges from '../components/Badges';
@@ -39,6 +39,9 @@ const MatchRow = memo(function MatchRow({ verb, form, tense }) {
 
 const renderMatch = ({ item }) => <MatchRow verb={item.verb} form={item.form} tense={item.tense} />;
 
+// A new search then rewrites the rows in place, which is cheaper than replacing them.
+const byPosition = (_, index) => String(index);
+
 const TopicChips = memo(function TopicChips({ topicIds, onChange }) {
   return (
     <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.chips}>
@@ -72,6 +75,12 @@ export default function VerbListScreen() {
     [query, topicIds],
   );
 
+  // The best match is at the top.
+  const list = useRef(null);
+  useEffect(() => {
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [matches]);
+
   function type(text) {
     setTyped(text);
     searchSoon(text);
@@ -90,13 +99,12 @@ export default function VerbListScreen() {
         <TopicChips topicIds={topicIds} onChange={setTopicIds} />
       </View>
       <FlatList
-        // A new list starts at its top, where the best match is.
-        key={`${query} ${topicIds}`}
+        ref={list}
         data={matches}
-        keyExtractor={({ verb }) => verb.id}
+        keyExtractor={byPosition}
         renderItem={renderMatch}
         initialNumToRender={8}
-        windowSize={7}
+        windowSize={3}
         keyboardShouldPersistTaps="handled"
         automaticallyAdjustKeyboardInsets
         contentContainerStyle={bodyStyle}

@@ -81,6 +81,7 @@ function Bank({ progress }) {
           data={rows}
           keyExtractor={({ entry }) => entry.verbId}
           renderItem={renderRow}
+          windowSize={5}
           ListHeaderComponent={rows.length > 0 ? header : null}
           ListEmptyComponent={empty}
           contentContainerStyle={[bodyStyle, styles.clearOfToast]}

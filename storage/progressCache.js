@@ -1,5 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 import { topics } from '../content/verbs';
+
 import { summarise } from '../progress/summary';
 import { createOutbox } from './outbox';
 import { createProgressActions } from './progressActions';
@@ -43,8 +44,8 @@ export function createProgressCache(repository, onSaveFailure) {
   function commit(update, write) {
     client.setQueryData(query.queryKey, (progress) => ({ ...progress, ...update(progress) }));
     outbox.add(write);
-    // A browser's store is synchronous: writing in this task would delay the feedback.
-    setTimeout(() => outbox.flush().catch(onSaveFailure));
+
+    outbox.flush().catch(onSaveFailure);
   }
 
   /** Resolves to whether the progress could be loaded. */

@@ -7,68 +7,58 @@ import Icon from '../Icon';
 import Tappable from '../Tappable';
 
 const MARKS = {
-  right: {
-    ground: colours.right,
-    ink: colours.rightInk,
-    icon: 'checkmark-circle',
-    words: 'right answer',
-  },
-  wrong: {
-    ground: colours.wrong,
-    ink: colours.wrongInk,
-    icon: 'close-circle',
-    words: 'your answer, wrong',
-  },
+  right: { ink: colours.rightInk, icon: 'checkmark-circle', words: 'right answer' },
+  wrong: { ink: colours.wrongInk, icon: 'close-circle', words: 'your answer, wrong' },
 };
 
+function Option({ index, text, mark, fontSize, german, isLocked, onPick }) {
+  const { hasLargeText, isShort } = useRoom();
+  const { ink, icon, words } = MARKS[mark] ?? {};
+  return (
+    <View style={hasLargeText ? styles.wholeRow : styles.halfRow}>
+      <Tappable
+        testID={`option-${index}`}
+        german={german}
+        aria-label={mark && `${text}, ${words}`}
+        disabled={isLocked}
+        onPress={() => onPick(index)}
+        style={[styles.option, isShort && styles.short, styles[mark]]}
+      >
+        <AppText german={german} exactSize={fontSize} bold centred>
+          {text}
+        </AppText>
+      </Tappable>
+      {/* Over a corner, so that it moves no text. */}
+      {mark && <Icon name={icon} size={isShort ? 16 : 22} colour={ink} style={styles.mark} />}
+    </View>
+  );
+}
+
 /** `pickedIndex` is undefined until the learner has answered. */
-export default function AnswerGrid({ options, correctIndex, pickedIndex, onPick, german }) {
-  const { hasLargeText, isShort, width, textScale } = useRoom();
-  const isAnswered = pickedIndex !== undefined;
+export default function AnswerGrid({ options, correctIndex, pickedIndex, ...shared }) {
+  const { hasLargeText, width, textScale } = useRoom();
   const rowWidth = width - 2 * space.m;
   const optionWidth = hasLargeText ? rowWidth : (rowWidth - space.s) / 2;
   const wanted = fontSizes[width < 360 ? 'small' : 'body'] * Math.min(textScale, 2);
   const fontSize = fittingSize(options.join(' '), wanted, optionWidth - 2 * space.s);
 
   function markOf(index) {
-    if (isAnswered && index === correctIndex) return MARKS.right;
-    return index === pickedIndex ? MARKS.wrong : null;
+    if (pickedIndex !== undefined && index === correctIndex) return 'right';
+    return index === pickedIndex ? 'wrong' : undefined;
   }
 
   return (
     <View style={styles.grid}>
-      {options.map((option, index) => {
-        const mark = markOf(index);
-        return (
-          // The mark lies over a corner, so that it moves no text.
-          <View key={option} style={hasLargeText ? styles.wholeRow : styles.halfRow}>
-            <Tappable
-              testID={`option-${index}`}
-              german={german}
-              aria-label={mark ? `${option}, ${mark.words}` : undefined}
-              disabled={isAnswered}
-              onPress={() => onPick(index)}
-              style={[
-                styles.option,
-                isShort && styles.short,
-                mark && { backgroundColor: mark.ground },
-              ]}
-            >
-              <AppText german={german} exactSize={fontSize} bold centred>
-                {option}
-              </AppText>
-            </Tappable>
-            {mark && (
-              <Icon
-                name={mark.icon}
-                size={isShort ? 16 : 22}
-                colour={mark.ink}
-                style={styles.mark}
-              />
-            )}
-          </View>
-        );
-      })}
+      {options.map((text, index) => (
+        <Option
+          key={text}
+          index={index}
+          text={text}
+          mark={markOf(index)}
+          fontSize={fontSize}
+          {...shared}
+        />
+      ))}
     </View>
   );
 }
@@ -87,5 +77,7 @@ const styles = StyleSheet.create({
     backgroundColor: colours.answer,
   },
   short: { minHeight: 54 },
+  right: { backgroundColor: colours.right },
+  wrong: { backgroundColor: colours.wrong },
   mark: { position: 'absolute', top: 2, left: 3, pointerEvents: 'none' },
 });

@@ -31,7 +31,7 @@ function Correction({ verb, picked }) {
 }
 
 export default function InfinitiveView({ turn }) {
-  const { item, answer, progress, toggleBank } = turn;
+  const { item, answer, isCounted, progress, toggleBank } = turn;
   const verb = findVerb(item.subject.verbId);
   const person = verb.aboutThings ? 'er' : 'ich';
   return (
@@ -47,7 +47,7 @@ export default function InfinitiveView({ turn }) {
           />
           <PhraseStrip
             german={phraseOf(verb, 'present', person)}
-            english={answer && glossOf(verb, 'present', person)}
+            english={isCounted && glossOf(verb, 'present', person)}
           />
         </>
       }

@@ -17,7 +17,7 @@ export default function PhraseStrip({ german, english }) {
       </View>
       <View style={half}>
         {english ? (
-          <Badge size="small" ground={colours.white}>
+          <Badge size="small" white>
             {english}
           </Badge>
         ) : (

@@ -25,7 +25,7 @@ export default function ScoreStrip({ round: { items, position, answers } }) {
         </AppText>
         {[`${position + 1} of ${items.length}`, scoreText(percent(right, answers.length))].map(
           (figure, index) => (
-            <Badge key={index} size="body" ground={colours.white} maxScale={1.3}>
+            <Badge key={index} size="body" white maxScale={1.3}>
               {figure}
             </Badge>
           ),

@@ -9,7 +9,7 @@ const OPTIONS = ['Match', 'No Match'];
 const indexOf = (isMatch) => (isMatch ? 0 : 1);
 
 export default function SnapView({ turn }) {
-  const { item, answer, rules, respond } = turn;
+  const { item, answer, isCounted, rules, respond } = turn;
   return (
     <GameBoard
       turn={turn}
@@ -33,6 +33,7 @@ export default function SnapView({ turn }) {
           options={OPTIONS}
           correctIndex={indexOf(item.isMatch)}
           pickedIndex={answer && indexOf(answer.response)}
+          isLocked={isCounted}
           onPick={(index) => respond(index === indexOf(true))}
         />
       }

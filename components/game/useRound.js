@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { afterPaint } from '../../device/afterPaint';
 import { signalVerdict } from '../../device/chimes';
 import { advanced, countRight, currentAnswer, startRound, withResponse } from '../../games/round';
 import { standingOf } from '../../progress/scores';
@@ -10,13 +11,15 @@ export function useRound(setup) {
   const actions = useProgressActions();
   const [atStart] = useState(actions.current);
   const [round, setRound] = useState(() => startRound(setup, atStart.summary, Math.random));
+  const [answer, setAnswer] = useState();
   // Two taps can arrive before one render, so the second must not see the rendered round.
   const latest = useRef(round);
   const keptOutOfBank = useRef(new Set());
 
-  function change(next) {
-    latest.current = next;
-    setRound(next);
+  function advance() {
+    latest.current = advanced(latest.current);
+    setRound(latest.current);
+    setAnswer(undefined);
   }
 
   function recordAttempt({ item, correct, errors }) {
@@ -39,11 +42,16 @@ export function useRound(setup) {
   function respond(response) {
     const next = withResponse(latest.current, response);
     if (next === latest.current) return;
-    change(next);
-    const answer = currentAnswer(next);
-    if (setup.quizId) recordQuizResult(next);
-    else recordAttempt(answer);
-    if (actions.current().settings.soundOn) setTimeout(() => signalVerdict(answer.correct));
+    latest.current = next;
+    const given = currentAnswer(next);
+    // The verdict is painted alone; the sound, the scores and the write follow a frame later.
+    setAnswer(given);
+    afterPaint(() => {
+      if (actions.current().settings.soundOn) signalVerdict(given.correct);
+      if (setup.quizId) recordQuizResult(next);
+      else recordAttempt(given);
+      setRound(next);
+    });
   }
 
   function toggleBank(verbId) {
@@ -68,5 +76,5 @@ export function useRound(setup) {
     };
   }
 
-  return { round, respond, toggleBank, outcome, advance: () => change(advanced(latest.current)) };
+  return { round, answer, respond, toggleBank, outcome, advance };
 }
