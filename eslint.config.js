@@ -9,7 +9,7 @@ const banImports = (group, message) => ({
 const TESTS = ['**/*.test.js', 'testing/**'];
 
 module.exports = defineConfig([
-  { ignores: ['dist', 'dist-phones', '.expo', 'android', 'ios', 'test-results'] },
+  { ignores: ['**/dist', 'dist-phones', '.expo', 'android', 'ios', 'test-results'] },
   expo,
   {
     rules: {

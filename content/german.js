@@ -40,5 +40,8 @@ export const formOf = (verb, tense, person) => chunksOf(verb, tense, person).sli
 /** With its subject: "ich bin gegangen". */
 export const phraseOf = (verb, tense, person) => chunksOf(verb, tense, person).join(' ');
 
+/** A second finite word that is as right as ours, if there is one: "du last" for "du lasest". */
+export const variantOf = (verb, tense, person) => verb.variants?.[`${tense}.${person}`];
+
 export const principalParts = (verb) =>
   ['present', 'preterite', 'perfect'].map((tense) => formOf(verb, tense, 'er'));

@@ -1,5 +1,5 @@
 import { glossOf } from '../content/english';
-import { formOf, phraseOf } from '../content/german';
+import { formOf, phraseOf, variantOf } from '../content/german';
 import { PERSONS, TENSES } from '../content/grammar';
 import { findVerb } from '../content/verbs';
 import { countChoiceErrors, dealOptions, describeChoice } from './choices';
@@ -8,10 +8,17 @@ import { shuffled } from './random';
 const formsIn = (verb, tenses) =>
   tenses.flatMap((tense) => PERSONS.map((person) => formOf(verb, tense, person)));
 
+/** Our form first, then the others that must not be offered as wrong. */
 function rightForms(verb, tense, person) {
+  const form = formOf(verb, tense, person);
+  const variant = variantOf(verb, tense, person);
   // "ich kaufte" can also mean "I would buy".
   const preteriteFits = tense === 'konjunktiv2' && !verb.finite.konjunktiv2;
-  return (preteriteFits ? [tense, 'preterite'] : [tense]).map((each) => formOf(verb, each, person));
+  return [
+    form,
+    variant && form.replace(/^\S+/, variant),
+    preteriteFits && formOf(verb, 'preterite', person),
+  ];
 }
 
 export function phraseSolution({ verbId, tense, person }) {

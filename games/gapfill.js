@@ -1,4 +1,4 @@
-import { clauseOf } from '../content/german';
+import { clauseOf, variantOf } from '../content/german';
 import { sentenceOf } from '../content/sentences';
 import { findVerb, withoutSich } from '../content/verbs';
 import { sentenceSolution } from './snap';
@@ -41,7 +41,7 @@ export default {
       before: german.slice(0, gapStart),
       after: german.slice(gapStart + gapLength),
       english,
-      spellings: [keyWord, verb.variants?.[`${tense}.${person}`]].filter(Boolean),
+      spellings: [keyWord, variantOf(verb, tense, person)].filter(Boolean),
       cue: keyWord === withoutSich(verb.infinitive) ? `${keyWord[0]}…` : verb.infinitive,
     };
   },

@@ -1,4 +1,4 @@
-import { chunksOf } from '../content/german';
+import { chunksOf, variantOf } from '../content/german';
 import { PERSONS } from '../content/grammar';
 import { findVerb } from '../content/verbs';
 import { phraseSolution } from './conjugation';
@@ -20,9 +20,9 @@ export default {
   makeItem({ verbId, tense, person }, { random }) {
     const verb = findVerb(verbId);
     const chunks = chunksOf(verb, tense, person);
-    // Another person's word in the same tense never agrees with this subject.
+    // Other persons' words in the same tense, unless one also agrees with this subject.
     const misfits = PERSONS.flatMap((other) => chunksOf(verb, tense, other).slice(1)).filter(
-      (chunk) => !chunks.includes(chunk),
+      (chunk) => !chunks.includes(chunk) && chunk !== variantOf(verb, tense, person),
     );
     const extras = shuffled([...new Set(misfits)], random).slice(0, EXTRA_TILES);
     return { chunks, tiles: shuffled([...chunks, ...extras], random) };

@@ -24,7 +24,8 @@ function shapeOf({ english, isModal }) {
 
 const shapes = new Map(verbs.map((verb) => [verb, shapeOf(verb)]));
 const hasSameShape = (verb, other) => shapes.get(verb) === shapes.get(other);
-const SAME_SHAPE_OPTIONS = { modal: 2, phrasal: 1, state: 1, plain: 0 };
+// How many wrong options must share the shape, on average. There are too few modals for three.
+const SAME_SHAPE_OPTIONS = { modal: 2.6, phrasal: 1, state: 1, plain: 0 };
 
 function weightOf(verb, other) {
   const closeness = isMixUp(verb, other) ? 12 : verb.root === other.root ? 5 : 1;
@@ -47,7 +48,7 @@ export function wrongMeaningsFor(verb, { isNew, random }) {
     let field = fair.filter(
       (other) => !chosen.includes(other) && (hasRoom || !isLookAlike(verb, other)),
     );
-    if (chosen.length < SAME_SHAPE_OPTIONS[shapes.get(verb)]) {
+    if (chosen.length + random() < SAME_SHAPE_OPTIONS[shapes.get(verb)]) {
       field = preferring(field, (other) => hasSameShape(verb, other));
     }
     field = preferring(field, (other) => isRelated(verb, other));

@@ -3,9 +3,9 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import serve from 'serve-handler';
 
-/** Serves the web export on a free loopback port. */
-export async function serveWebExport() {
-  const server = createServer((request, response) => serve(request, response, { public: 'dist' }));
+/** Serves a web export on a free loopback port. */
+export async function serveWebExport(folder = 'dist') {
+  const server = createServer((request, response) => serve(request, response, { public: folder }));
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
     url: `http://127.0.0.1:${server.address().port}`,

@@ -37,7 +37,8 @@ export function createQueue(store) {
       }, TIME_LIMIT_MS);
     });
     const access = {
-      keys: inTime(() => store.getAllKeys()),
+      // With the keys of writes still under way, so that a reset covers those too.
+      keys: inTime(async () => [...new Set([...(await store.getAllKeys()), ...lastWrites.keys()])]),
       read: inTime((key) => store.getItem(key)),
       write: inTime(write),
       remove: inTime((key) => write(key, null)),
