@@ -6,17 +6,13 @@ import Icon from './Icon';
 import Tappable from './Tappable';
 
 /** A cream row. With `verbId` it opens that verb; `action` is a control of its own at its end. */
-export default function ListRow({ verbId, aside, action, children, testID }) {
+export default function ListRow({ verbId, aside, action, children, ...props }) {
   const navigation = useNavigation();
   const { hasLargeText } = useRoom();
   const Inside = verbId ? Tappable : View;
   const open = verbId && (() => navigation.navigate('VerbDetail', { verbId }));
   const inside = (
-    <Inside
-      testID={testID}
-      style={[styles.inside, action ? styles.fill : styles.card]}
-      onPress={open}
-    >
+    <Inside style={[styles.inside, action ? styles.fill : styles.card]} onPress={open} {...props}>
       <View style={styles.words}>
         {children}
         {hasLargeText && aside}

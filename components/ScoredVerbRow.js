@@ -4,7 +4,7 @@ import AppText from './AppText';
 import ListRow from './ListRow';
 import { answersText, scoreText } from './wording';
 
-export default function ScoredVerbRow({ standing, action }) {
+export default function ScoredVerbRow({ standing, ...props }) {
   const verb = findVerb(standing.verbId);
   const score = (
     <>
@@ -15,7 +15,7 @@ export default function ScoredVerbRow({ standing, action }) {
     </>
   );
   return (
-    <ListRow testID="verb-row" verbId={verb.id} aside={score} action={action}>
+    <ListRow testID="verb-row" verbId={verb.id} aside={score} {...props}>
       <AppText german size="body" bold maxScale={1.5}>
         {verb.infinitive}
       </AppText>

@@ -48,14 +48,12 @@ export default function Screen({
 
 export function ScrollingBody({ contentStyle, ...props }) {
   // Focusable, so that a keyboard can scroll it too.
-  return <ScrollView tabIndex={0} contentContainerStyle={[bodyStyle, contentStyle]} {...props} />;
+  return <ScrollView tabIndex={0} contentContainerStyle={[styles.body, contentStyle]} {...props} />;
 }
 
 export function Footer({ style, ...props }) {
   return <View style={[styles.footer, style]} {...props} />;
 }
-
-export const bodyStyle = { padding: space.m, gap: 10 };
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
@@ -71,5 +69,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.s,
     paddingVertical: space.xs,
   },
+  body: { padding: space.m, gap: 10 },
   footer: { padding: space.m, paddingTop: space.s, gap: space.s },
 });

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/Swipeable';
 import { colours, radius, space } from '../theme';
@@ -15,14 +16,18 @@ const backdrop = () => (
 
 /** The only user of Swipeable, which gesture-handler drops after Expo SDK 57. */
 export default function SwipeToRemove({ onRemove, children }) {
+  // The row is told, since a browser takes the end of a mouse drag for a click on it.
+  const [isDragged, setDragged] = useState(false);
   return (
     <Swipeable
       renderRightActions={backdrop}
       rightThreshold={80}
+      onSwipeableOpenStartDrag={() => setDragged(true)}
+      onSwipeableClose={() => setDragged(false)}
       onSwipeableWillOpen={onRemove}
       containerStyle={styles.container}
     >
-      {children}
+      {children(isDragged)}
     </Swipeable>
   );
 }

@@ -90,14 +90,14 @@ test.each(EXCEPTIONS)('the exception is still needed where $reason', (exception)
 });
 
 test.each([
-  ['anklicken', 'klicken'],
-  ['herunterladen', 'laden'],
-  ['mitkommen', 'kommen'],
-  ['frühstücken', 'pflücken'],
-])('%s, which the dictionary lacks, inflects like %s', (infinitive, model) => {
+  ['anklicken', 'blicken', ['bl', 'kl']],
+  ['herunterladen', 'laden', ['', '']],
+  ['mitkommen', 'kommen', ['', '']],
+  ['frühstücken', 'pflücken', ['pfl', 'frühst']],
+])('%s, which the dictionary lacks, inflects like %s', (infinitive, model, onset) => {
   const { finite } = verbs.find((verb) => verb.infinitive === infinitive);
   const theirs = ['PRÄ', 'PRT'].map((tense) =>
-    sixOf(dictionary[model][tense]).map((form) => form.replace('pfl', 'frühst')),
+    sixOf(dictionary[model][tense]).map((form) => form.replace(...onset)),
   );
   expect([finite.present, finite.preterite]).toEqual(theirs);
 });

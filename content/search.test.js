@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { ALL_CELLS } from '../testing/cells';
 import { phraseOf } from './german';
 import { searchVerbs } from './search';

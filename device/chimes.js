@@ -1,5 +1,6 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { tones } from './tones';
 
 let players;
 
@@ -8,8 +9,8 @@ async function createPlayers() {
   // A chime should neither stop the learner's music nor override the silent switch.
   await setAudioModeAsync({ interruptionMode: 'mixWithOthers', playsInSilentMode: false });
   return {
-    right: createAudioPlayer(require('../assets/tones/right.wav')),
-    wrong: createAudioPlayer(require('../assets/tones/wrong.wav')),
+    right: createAudioPlayer(tones.right),
+    wrong: createAudioPlayer(tones.wrong),
   };
 }
 

@@ -6,6 +6,7 @@ export { expect };
 
 export const test = base.extend({
   serverUrl: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, provide) => {
       const server = await serveWebExport();
       await provide(server.url);

@@ -1,4 +1,4 @@
-import { asStored, attempts, bankEntry } from '../testing/records';
+import { asStored, attempts, bankEntry, longHistory } from '../testing/records';
 import { expect, test } from './fixtures';
 
 const SOME_PROGRESS = asStored({
@@ -13,6 +13,14 @@ const SOME_PROGRESS = asStored({
     bankEntry(id, `2027-01-0${day + 1}T09:00:00+01:00`),
   ),
 });
+
+async function scrollToLastVerb(learner) {
+  await learner.id('verb-row').first().hover();
+  await expect(async () => {
+    await learner.page.mouse.wheel(0, 1500);
+    await expect(learner.tile('zurückkommen')).toBeInViewport({ timeout: 50 });
+  }).toPass({ intervals: [100], timeout: 60_000 });
+}
 
 test.describe('Practice Setup', () => {
   test('tenses, topics and length are remembered, and Home plays with them', async ({
@@ -117,11 +125,14 @@ test('Verb List filters by topic and text, and its empty state clears both', asy
   await page.getByRole('searchbox').fill('flog');
   await learner.button('Clear filters').click();
   await expect(page.getByRole('searchbox')).toHaveValue('');
-  await learner.id('verb-row').first().hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 5000);
-    expect(await learner.listedVerbs()).toContain('zurückkommen');
-  }).toPass({ intervals: [100] });
+  await scrollToLastVerb(learner);
+});
+
+test('a full Word Bank scrolls to its end after sorting', async ({ learner, page }) => {
+  await learner.launch(asStored(longHistory(5000)));
+  await learner.tile('Word Bank').click();
+  await page.getByRole('radio', { name: 'A–Z' }).click();
+  await scrollToLastVerb(learner);
 });
 
 test('Verb Detail toggles the word bank and practises its one verb', async ({ learner }) => {

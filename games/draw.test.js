@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import seedrandom from 'seedrandom';
 import { TENSES } from '../content/grammar';
 import { verbs } from '../content/verbs';

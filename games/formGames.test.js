@@ -1,5 +1,5 @@
 import seedrandom from 'seedrandom';
-import { chunksOf, formOf } from '../content/german';
+import { chunksOf, formOf, variantOf } from '../content/german';
 import { PERSONS, TENSES } from '../content/grammar';
 import { sentenceOf } from '../content/sentences';
 import { findVerb } from '../content/verbs';
@@ -39,10 +39,11 @@ describe('Conjugation Quiz', () => {
 
   test('options come from other tenses only where the ticked ones have too few', () => {
     expect(
-      faulty(cases, ({ verb, tenses, item }) => {
+      faulty(cases, ({ verb, tense: asked, person: subject, tenses, item }) => {
         const ticked = new Set(
           tenses.flatMap((tense) => PERSONS.map((person) => formOf(verb, tense, person))),
         );
+        ticked.delete(variantOf(verb, asked, subject));
         return (
           item.options.filter((option) => ticked.has(option)).length < Math.min(4, ticked.size)
         );
@@ -56,7 +57,7 @@ describe('Conjugation Quiz', () => {
         const alsoRight =
           tense === 'konjunktiv2' && !verb.finite.konjunktiv2
             ? formOf(verb, 'preterite', person)
-            : verb.variants?.[`${tense}.${person}`];
+            : variantOf(verb, tense, person);
         return item.options.includes(alsoRight);
       }),
     ).toEqual([]);
@@ -114,7 +115,7 @@ describe('Word Wall', () => {
         const needed = item.tiles.filter((tile) => chunks.includes(tile));
         return (
           new Set(extras).size !== 2 ||
-          extras.includes(verb.variants?.[`${tense}.${person}`]) ||
+          extras.includes(variantOf(verb, tense, person)) ||
           String(needed.sort()) !== String([...chunks].sort())
         );
       }),

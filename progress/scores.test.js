@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { verbs } from '../content/verbs';
 import { attempt, attempts, bankEntry } from '../testing/records';
 import { standingOf, strongest, trickiest } from './scores';

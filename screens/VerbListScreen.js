@@ -1,13 +1,14 @@
 import debounce from 'lodash.debounce';
-import { memo, useEffect, useMemo, useRef, useState } from 'react';
-import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { memo, useEffect, useMemo, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import AppText, { Span } from '../components/AppText';
 import Badges from '../components/Badges';
 import Button from '../components/Button';
 import Chip from '../components/Chip';
 import EmptyState from '../components/EmptyState';
 import ListRow from '../components/ListRow';
-import Screen, { bodyStyle } from '../components/Screen';
+import RowList from '../components/RowList';
+import Screen from '../components/Screen';
 import SearchField from '../components/SearchField';
 import { toggled } from '../components/TickRow';
 import { tenseName } from '../content/grammar';
@@ -38,9 +39,6 @@ const MatchRow = memo(function MatchRow({ verb, form, tense }) {
 });
 
 const renderMatch = ({ item }) => <MatchRow verb={item.verb} form={item.form} tense={item.tense} />;
-
-// A new search then rewrites the rows in place, which is cheaper than replacing them.
-const byPosition = (_, index) => String(index);
 
 const TopicChips = memo(function TopicChips({ topicIds, onChange }) {
   return (
@@ -75,12 +73,6 @@ export default function VerbListScreen() {
     [query, topicIds],
   );
 
-  // The best match is at the top.
-  const list = useRef(null);
-  useEffect(() => {
-    list.current.scrollToOffset({ offset: 0, animated: false });
-  }, [matches]);
-
   function type(text) {
     setTyped(text);
     searchSoon(text);
@@ -98,16 +90,14 @@ export default function VerbListScreen() {
         <SearchField value={typed} onChange={type} />
         <TopicChips topicIds={topicIds} onChange={setTopicIds} />
       </View>
-      <FlatList
-        ref={list}
+      <RowList
+        // A new list starts at its top, where the best match is.
+        key={`${query} ${topicIds}`}
         data={matches}
-        keyExtractor={byPosition}
+        keyExtractor={({ verb }) => verb.id}
         renderItem={renderMatch}
         initialNumToRender={8}
-        windowSize={3}
-        keyboardShouldPersistTaps="handled"
-        automaticallyAdjustKeyboardInsets
-        contentContainerStyle={bodyStyle}
+
         ListEmptyComponent={
           <EmptyState icon="search" message="No verbs match">
             <Button label="Clear filters" onPress={clearFilters} />

@@ -1,12 +1,13 @@
 import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../components/AppText';
 import ChipChoice from '../components/ChipChoice';
 import EmptyState from '../components/EmptyState';
 import IconButton from '../components/IconButton';
 import PractiseButton from '../components/PractiseButton';
+import RowList from '../components/RowList';
 import ScoredVerbRow from '../components/ScoredVerbRow';
-import Screen, { bodyStyle, Footer } from '../components/Screen';
+import Screen, { Footer } from '../components/Screen';
 import SwipeToRemove from '../components/SwipeToRemove';
 import Toast from '../components/Toast';
 import WithProgress from '../components/WithProgress';
@@ -15,7 +16,7 @@ import { findVerb } from '../content/verbs';
 import { poolOf } from '../games/setup';
 import { sortedBank } from '../progress/wordBank';
 import { useProgressActions } from '../storage/ProgressProvider';
-import { colours, wrappingRow } from '../theme';
+import { colours, space, wrappingRow } from '../theme';
 
 const ORDERS = [
   ['trickiest', 'Trickiest'],
@@ -38,12 +39,15 @@ function Bank({ progress }) {
     }
     return (
       <SwipeToRemove onRemove={remove}>
-        <ScoredVerbRow
-          standing={standing}
-          action={
-            <IconButton icon="trash-outline" label={`Remove ${infinitive}`} onPress={remove} />
-          }
-        />
+        {(isDragged) => (
+          <ScoredVerbRow
+            disabled={isDragged}
+            standing={standing}
+            action={
+              <IconButton icon="trash-outline" label={`Remove ${infinitive}`} onPress={remove} />
+            }
+          />
+        )}
       </SwipeToRemove>
     );
   }
@@ -76,15 +80,15 @@ function Bank({ progress }) {
 
   return (
     <>
+      {rows.length > 0 && header}
       <View style={styles.fill}>
-        <FlatList
+        <RowList
+          key={order}
           data={rows}
           keyExtractor={({ entry }) => entry.verbId}
           renderItem={renderRow}
-          windowSize={5}
-          ListHeaderComponent={rows.length > 0 ? header : null}
+
           ListEmptyComponent={empty}
-          contentContainerStyle={[bodyStyle, styles.clearOfToast]}
         />
         <Toast toast={toast} onChange={setToast} />
       </View>
@@ -112,7 +116,11 @@ export default function WordBankScreen() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: { ...wrappingRow, justifyContent: 'space-between' },
+  header: {
+    ...wrappingRow,
+    justifyContent: 'space-between',
+    paddingHorizontal: space.m,
+    paddingTop: space.m,
+  },
   orders: { maxWidth: '100%', gap: 6 },
-  clearOfToast: { paddingBottom: 64 },
 });

@@ -26,9 +26,12 @@ function note([hertz, seconds]) {
 }
 
 export function buildTones() {
+  const inline = {};
   for (const [name, notes] of Object.entries(TONES)) {
     const wave = new WaveFile();
     wave.fromScratch(1, SAMPLE_RATE, '16', notes.flatMap(note));
     writeFileSync(`assets/tones/${name}.wav`, wave.toBuffer());
+    inline[name] = wave.toDataURI();
   }
+  writeFileSync('assets/tones/inline.json', `${JSON.stringify(inline, null, 2)}\n`);
 }
