@@ -83,6 +83,42 @@ test('Retry finishes a reset that failed', async () => {
   expect(await repository.listAttempts()).toEqual([]);
 });
 
+test('a reset during the first load is carried out at once', async () => {
+  const repository = createMemoryRepository({ attempts: attempts('gehen', '+++') });
+  jest.spyOn(repository, 'listAttempts').mockReturnValueOnce(new Promise(() => {}));
+  await launch(repository);
+  await tapButton('Settings');
+  await tapButton('Reset progress');
+  await tapButton('Reset');
+  expect(screen.getByText('Your progress has been reset.')).toBeVisible();
+  expect(await repository.listAttempts()).toEqual([]);
+});
+
+test('a reset keeps a change of settings that had not been saved', async () => {
+  const repository = await launch();
+  await tapButton('Settings');
+  repository.failure = new Error('full');
+  await tap(screen.getByRole('checkbox', { name: /^Sound/ }));
+  repository.failure = null;
+  await tapButton('Reset progress');
+  await tapButton('Reset');
+  expect(await repository.getSettings()).toMatchObject({ soundOn: false });
+});
+
+test('a failed save leaves the covered Practice Setup as it was', async () => {
+  const repository = await launch();
+  await tapButton(/Practice/);
+  await tap(screen.getByRole('radio', { name: /^Snap Game/ }));
+  await tapButton('Start');
+  repository.failure = new Error('full');
+  await tapButton('Match');
+  repository.failure = null;
+  await tapButton('Retry');
+  await tapButton('Quit round');
+  await tapButton('Quit');
+  expect(screen.getByRole('radio', { name: /^Snap Game/ })).toBeChecked();
+});
+
 test('a tense is ticked through its whole row', async () => {
   const repository = await launch();
   await tapButton('Settings');

@@ -7,7 +7,7 @@ import AppText from './AppText';
 import Badge from './Badge';
 import Card from './Card';
 import Icon from './Icon';
-import { scoreText } from './wording';
+import { scoreText } from '../progress/wording';
 
 export default function HomeSummary({ summary }) {
   const { hasLargeText } = useRoom();

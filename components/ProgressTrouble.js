@@ -32,7 +32,8 @@ export default function ProgressTrouble({ failure }) {
   if (!failure) {
     return (
       <ActivityIndicator
-        aria-label="Loading progress"
+        accessible
+        accessibilityLabel="Loading progress"
         color={colours.navy}
         style={styles.spinner}
       />

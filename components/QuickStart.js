@@ -12,7 +12,7 @@ import Button from './Button';
 import Card from './Card';
 import Icon from './Icon';
 import Tappable from './Tappable';
-import { counted } from './wording';
+import { counted } from '../progress/wording';
 
 /** One tap to a question, and the filters that it will use. */
 export default function QuickStart({ progress }) {

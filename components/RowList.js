@@ -9,9 +9,8 @@ export default function RowList(props) {
     <FlatList
       windowSize={7}
       ItemSeparatorComponent={Spacer}
-
       keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
+      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
       {...props}
     />
@@ -21,6 +20,5 @@ export default function RowList(props) {
 const styles = StyleSheet.create({
   // The last row can scroll clear of a toast.
   content: { padding: space.m, paddingBottom: 64 },
-
   spacer: { height: 10 },
 });

@@ -2,7 +2,7 @@ import { findVerb } from '../content/verbs';
 import { colours } from '../theme';
 import AppText from './AppText';
 import ListRow from './ListRow';
-import { answersText, scoreText } from './wording';
+import { answersText, scoreText } from '../progress/wording';
 
 export default function ScoredVerbRow({ standing, ...props }) {
   const verb = findVerb(standing.verbId);

@@ -3,7 +3,8 @@ import { glossOf } from '../content/english';
 import { tenseName, TENSES } from '../content/grammar';
 import { findVerb } from '../content/verbs';
 import { useProgressActions } from '../storage/ProgressProvider';
-import TickRow, { toggled } from './TickRow';
+import TickRow from './TickRow';
+import { toggled } from './toggled';
 
 const example = (tense) => glossOf(findVerb('gehen'), tense, 'wir');
 

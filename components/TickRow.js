@@ -30,10 +30,6 @@ export default function TickRow({ label, detail, isTicked, disabled, onToggle })
   );
 }
 
-/** The list with `member` added, or taken out if it was there. */
-export const toggled = (list, member) =>
-  list.includes(member) ? list.filter((other) => other !== member) : [...list, member];
-
 const styles = StyleSheet.create({
   row: { ...row, gap: space.m, minHeight: touchTarget, paddingVertical: space.xs },
   box: { width: 24, height: 24 },

@@ -4,7 +4,7 @@ import AppText, { Span } from './AppText';
 import Card from './Card';
 import Heading from './Heading';
 import TrendChart from './TrendChart';
-import { counted } from './wording';
+import { counted } from '../progress/wording';
 
 export default function Trend({ summary }) {
   const trend = trendOf(summary, new Date());

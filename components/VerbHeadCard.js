@@ -11,7 +11,7 @@ import Badges from './Badges';
 import Card from './Card';
 import Headword from './Headword';
 import IconButton from './IconButton';
-import { answersText, scoreText } from './wording';
+import { answersText, scoreText } from '../progress/wording';
 
 function Standing({ verb, progress, onToggleBank }) {
   const standing = standingOf(progress.summary, verb.id);

@@ -27,6 +27,12 @@ export function useGermanVoice() {
   if (!voice) return null;
   return async (text) => {
     await Speech.stop();
-    Speech.speak(text, { voice: voice.identifier, language: voice.language, rate: 0.9 });
+    Speech.speak(text, {
+      voice: voice.identifier,
+      language: voice.language,
+      rate: 0.9,
+      // On iOS the chimes' audio session obeys the silent switch; a word that was asked for should not.
+      useApplicationAudioSession: false,
+    });
   };
 }

@@ -1,6 +1,7 @@
 import { clauseOf, variantOf } from '../content/german';
 import { sentenceOf } from '../content/sentences';
 import { findVerb, withoutSich } from '../content/verbs';
+import { counted } from '../progress/wording';
 import { sentenceSolution } from './snap';
 
 export const LETTERS = [...'abcdefghijklmnopqrstuvwxyzäöüß'];
@@ -47,6 +48,6 @@ export default {
   },
 
   countErrors: (item, typing) => typing.errors,
-  describeResponse: (item, { errors }) => `You made ${errors} ${errors === 1 ? 'error' : 'errors'}`,
+  describeResponse: (item, { errors }) => `You made ${counted(errors, 'error')}`,
   solution: sentenceSolution,
 };

@@ -4,7 +4,7 @@ import MenuTile from '../components/MenuTile';
 import ProgressTrouble from '../components/ProgressTrouble';
 import QuickStart from '../components/QuickStart';
 import Screen, { ScrollingBody } from '../components/Screen';
-import { counted } from '../components/wording';
+import { counted } from '../progress/wording';
 import { verbs } from '../content/verbs';
 import { useRoom } from '../device/accessibility';
 import { scoredStandings } from '../progress/scores';

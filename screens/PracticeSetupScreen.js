@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Announcement from '../components/Announcement';
 import AppText from '../components/AppText';
 import Card from '../components/Card';
 import ChipChoice from '../components/ChipChoice';
@@ -8,10 +9,11 @@ import Heading from '../components/Heading';
 import PractiseButton from '../components/PractiseButton';
 import Screen, { Footer, ScrollingBody } from '../components/Screen';
 import TenseTicks from '../components/TenseTicks';
-import TickRow, { toggled } from '../components/TickRow';
+import TickRow from '../components/TickRow';
+import { toggled } from '../components/toggled';
 import Toast from '../components/Toast';
 import WithProgress from '../components/WithProgress';
-import { counted } from '../components/wording';
+import { counted } from '../progress/wording';
 import { topics } from '../content/verbs';
 import infinitive from '../games/infinitive';
 import { MIN_POOL_SIZE, poolOf, roundLengthOf, verbSetup } from '../games/setup';
@@ -22,13 +24,22 @@ import { colours } from '../theme';
 
 const LENGTH_OPTIONS = ROUND_LENGTHS.map((length) => [length, `${length} items`]);
 
-function describePool(setup) {
+function PoolNote({ setup }) {
   const pool = `${counted(setup.verbIds.length, 'verb')} in the pool`;
+  const note = (text, colour) => (
+    <AppText bold centred maxScale={1.4} colour={colour}>
+      {text}
+    </AppText>
+  );
   if (setup.verbIds.length < MIN_POOL_SIZE) {
-    return `${pool}, and a round needs ${MIN_POOL_SIZE}. Untick “Tricky verbs only” or add topics.`;
+    const reason = `${pool}, and a round needs ${MIN_POOL_SIZE}. Untick “Tricky verbs only” or add topics.`;
+    return <Announcement spoken={reason}>{note(reason, colours.wrongInk)}</Announcement>;
   }
   const length = roundLengthOf(setup);
-  return length < setup.length ? `${pool}, so this round has ${length} items.` : pool;
+  return note(
+    length < setup.length ? `${pool}, so this round has ${length} items.` : pool,
+    colours.navy,
+  );
 }
 
 function SetupForm({ progress }) {
@@ -39,7 +50,6 @@ function SetupForm({ progress }) {
   const [toast, setToast] = useState(null);
   const hasScores = scoredStandings(summary).length > 0;
   const pool = poolOf(progress, { trickyOnly });
-  const isTooSmall = pool.length < MIN_POOL_SIZE;
 
   return (
     <>
@@ -92,22 +102,14 @@ function SetupForm({ progress }) {
         <Toast toast={toast} onChange={setToast} />
       </View>
       <Footer>
-        <AppText
-          aria-live="polite"
-          bold
-          centred
-          maxScale={1.4}
-          colour={isTooSmall ? colours.wrongInk : colours.navy}
-        >
-          {describePool(verbSetup(rules.id, pool, settings))}
-        </AppText>
+        <PoolNote setup={verbSetup(rules.id, pool, settings)} />
         <PractiseButton
           label="Start"
           icon="play"
           game={rules.id}
           verbIds={pool}
           settings={settings}
-          disabled={isTooSmall}
+          disabled={pool.length < MIN_POOL_SIZE}
         />
       </Footer>
     </>

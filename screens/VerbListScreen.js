@@ -10,7 +10,7 @@ import ListRow from '../components/ListRow';
 import RowList from '../components/RowList';
 import Screen from '../components/Screen';
 import SearchField from '../components/SearchField';
-import { toggled } from '../components/TickRow';
+import { toggled } from '../components/toggled';
 import { tenseName } from '../content/grammar';
 import { searchVerbs } from '../content/search';
 import { badgesOf, isInTopics, topics } from '../content/verbs';
@@ -97,7 +97,6 @@ export default function VerbListScreen() {
         keyExtractor={({ verb }) => verb.id}
         renderItem={renderMatch}
         initialNumToRender={8}
-
         ListEmptyComponent={
           <EmptyState icon="search" message="No verbs match">
             <Button label="Clear filters" onPress={clearFilters} />

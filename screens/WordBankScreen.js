@@ -11,7 +11,7 @@ import Screen, { Footer } from '../components/Screen';
 import SwipeToRemove from '../components/SwipeToRemove';
 import Toast from '../components/Toast';
 import WithProgress from '../components/WithProgress';
-import { counted } from '../components/wording';
+import { counted } from '../progress/wording';
 import { findVerb } from '../content/verbs';
 import { poolOf } from '../games/setup';
 import { sortedBank } from '../progress/wordBank';
@@ -87,7 +87,6 @@ function Bank({ progress }) {
           data={rows}
           keyExtractor={({ entry }) => entry.verbId}
           renderItem={renderRow}
-
           ListEmptyComponent={empty}
         />
         <Toast toast={toast} onChange={setToast} />

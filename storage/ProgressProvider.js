@@ -19,8 +19,10 @@ export default function ProgressProvider({ repository, children }) {
 /** `progress` may be changed only while `isReady`. */
 export function useProgress() {
   const { query, saveFailure } = useContext(ProgressContext);
+  const isFocused = useIsFocused();
   // A covered screen catches up when it returns, and costs an answer nothing meanwhile.
-  const { data, error, isFetching } = useQuery({ ...query, subscribed: useIsFocused() });
+  const { data, error, isFetching } = useQuery({ ...query, subscribed: isFocused });
+  if (data && !isFocused) return { progress: data, failure: null, isReady: true };
   const failure = isFetching ? null : (error ?? saveFailure);
   return { progress: data, failure, isReady: Boolean(data) && !isFetching && !failure };
 }

@@ -18,13 +18,16 @@ const stamped = (fields) => ({
  * the write after it; `current()` is the progress as shown.
  */
 export function createProgressActions(repository, { commit, current }) {
-  const restoreToBank = (entry) =>
-    commit(
-      ({ wordBank }) => ({ wordBank: withEntry(wordBank, entry) }),
-      () => repository.restoreWordBank(entry),
-    );
+  const including =
+    (entry) =>
+    ({ wordBank }) => ({ wordBank: withEntry(wordBank, entry) });
 
-  const addToBank = (verbId, source) => restoreToBank({ verbId, addedAt: now(), source });
+  function addToBank(verbId, source) {
+    const addedAt = now();
+    commit(including({ verbId, addedAt, source }), () =>
+      repository.addWordBank(verbId, source, addedAt),
+    );
+  }
 
   const removeFromBank = (verbId) =>
     commit(
@@ -36,7 +39,7 @@ export function createProgressActions(repository, { commit, current }) {
     current,
     addToBank,
     removeFromBank,
-    restoreToBank,
+    restoreToBank: (entry) => commit(including(entry), () => repository.restoreWordBank(entry)),
 
     toggleInBank: (verbId) =>
       isInBank(current().wordBank, verbId) ? removeFromBank(verbId) : addToBank(verbId, 'manual'),

@@ -41,6 +41,8 @@ export function createProgressCache(repository, onSaveFailure) {
   };
   client.prefetchQuery(query);
 
+  const current = () => client.getQueryData(query.queryKey);
+
   function commit(update, write) {
     client.setQueryData(query.queryKey, (progress) => ({ ...progress, ...update(progress) }));
     outbox.add(write);
@@ -50,16 +52,15 @@ export function createProgressCache(repository, onSaveFailure) {
 
   /** Resolves to whether the progress could be loaded. */
   async function reload() {
+    // A first load that is still running would be joined, and it is past its flush.
+    await client.cancelQueries({ queryKey: query.queryKey });
     await client.refetchQueries({ queryKey: query.queryKey });
     onSaveFailure(null);
     return client.getQueryState(query.queryKey).status === 'success';
   }
 
   const actions = {
-    ...createProgressActions(repository, {
-      commit,
-      current: () => client.getQueryData(query.queryKey),
-    }),
+    ...createProgressActions(repository, { commit, current }),
     reload,
     setAside(keys) {
       outbox.addFirst(() => repository.setAside(keys));
@@ -68,6 +69,9 @@ export function createProgressCache(repository, onSaveFailure) {
     reset() {
       outbox.discardAll();
       outbox.add(() => repository.resetAll());
+      // The discarded writes may have held a change of settings, which outlasts a reset.
+      const settings = current()?.settings;
+      if (settings) outbox.add(() => repository.saveSettings(settings));
       return reload();
     },
   };

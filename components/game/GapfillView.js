@@ -13,7 +13,7 @@ import {
 import { colours, space, touchTarget } from '../../theme';
 import AppText, { Span } from '../AppText';
 import Button from '../Button';
-import { counted } from '../wording';
+import { counted } from '../../progress/wording';
 import GameBoard from './GameBoard';
 import GlossCard from './GlossCard';
 import LetterKey from './LetterKey';
@@ -29,7 +29,7 @@ export default function GapfillView({ turn }) {
     if (!isSettled || answer) return false;
     setTyping(next);
     setRefusedLetter(refused);
-    if (refused) AccessibilityInfo.announceForAccessibility('Wrong letter');
+    AccessibilityInfo.announceForAccessibility(refused ? 'Wrong letter' : next.typed.slice(-1));
     if (isSpelt(item, next)) respond(next);
     return refused !== null;
   }

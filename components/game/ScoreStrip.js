@@ -5,7 +5,7 @@ import { percent } from '../../progress/scores';
 import { colours, raised, row, space } from '../../theme';
 import AppText from '../AppText';
 import Badge from '../Badge';
-import { scoreText } from '../wording';
+import { scoreText } from '../../progress/wording';
 
 export default function ScoreStrip({ round: { items, position, answers } }) {
   const { isShort } = useRoom();

@@ -4,7 +4,7 @@ import { colours, radius, raised, space, touchTarget, wrappingRow } from '../../
 import AppText from '../AppText';
 import Button from '../Button';
 import Tappable from '../Tappable';
-import { toggled } from '../TickRow';
+import { toggled } from '../toggled';
 import GameBoard from './GameBoard';
 import GlossCard from './GlossCard';
 

@@ -1,4 +1,4 @@
-import { ATTEMPTS_TO_SCORE } from '../progress/scores';
+import { ATTEMPTS_TO_SCORE } from './scores';
 
 export const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
