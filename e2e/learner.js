@@ -6,7 +6,7 @@ import { pictures, questions } from '../content/quizzes';
 import { sentenceOf } from '../content/sentences';
 import { ALL_CELLS, verbNamed } from '../testing/cells';
 
-const PAST_TAP_GUARD_MS = 300;
+const PAST_TAP_GUARD_MS = 280;
 
 const CELLS = ALL_CELLS.map(({ verb, tense, person }) => ({
   tense: tenseName(tense),
@@ -54,7 +54,11 @@ export class Learner {
 
   async settle() {
     await this.id('prompt').waitFor();
-    await this.page.waitForTimeout(PAST_TAP_GUARD_MS);
+    // The page's own timer, which on a busy machine still fires after the app's.
+    await this.page.evaluate(
+      (ms) => new Promise((resolve) => setTimeout(() => requestAnimationFrame(resolve), ms)),
+      PAST_TAP_GUARD_MS,
+    );
   }
 
   async #cellsOnCard() {

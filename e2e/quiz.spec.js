@@ -89,6 +89,21 @@ for (const viewport of [
   });
 }
 
+test('every meaning fits its button on the smallest screen', async ({ learner, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await learner.launch();
+  await learner.id('quick-start').click();
+  const tooTall = await learner.id('option-0').evaluate(
+    (button, meanings) =>
+      meanings.filter((meaning) => {
+        button.firstChild.textContent = meaning;
+        return button.offsetHeight > 54;
+      }),
+    verbs.map(({ english }) => english),
+  );
+  expect(tooTall).toEqual([]);
+});
+
 test('with reduced motion nothing is animated, and the round still moves on', async ({
   learner,
   page,

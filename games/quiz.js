@@ -1,7 +1,7 @@
 import { findQuestion } from '../content/quizzes';
 import { countChoiceErrors, dealOptions, describeChoice } from './choices';
 
-export const GAP = '___';
+const GAP = '___';
 
 export default {
   id: 'quiz',

@@ -40,7 +40,7 @@ const MatchRow = memo(function MatchRow({ verb, form, tense }) {
 
 const renderMatch = ({ item }) => <MatchRow verb={item.verb} form={item.form} tense={item.tense} />;
 
-const TopicChips = memo(function TopicChips({ topicIds, onChange }) {
+function TopicChips({ topicIds, onChange }) {
   return (
     <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.chips}>
       <Chip
@@ -60,7 +60,7 @@ const TopicChips = memo(function TopicChips({ topicIds, onChange }) {
       ))}
     </ScrollView>
   );
-});
+}
 
 export default function VerbListScreen() {
   const [typed, setTyped] = useState('');

@@ -1,6 +1,6 @@
 import { SlowStoreError } from './errors';
 
-export const TIME_LIMIT_MS = 5000;
+const TIME_LIMIT_MS = 5000;
 
 /**
  * Runs operations on a key-value store one at a time. One that overruns the time limit rejects

@@ -45,7 +45,7 @@ export default function GapfillView({ turn }) {
       turn={turn}
       question={
         <GlossCard tense={item.subject.tense} english={item.english} size="small">
-          <AppText testID="gap-sentence" german size="title" bold centred maxScale={1}>
+          <AppText testID="gap-sentence" german size="title" bold centred maxScale={1.3}>
             {item.before}
             <Span colour={colours.rust}>
               {[typing.typed, ...'_'.repeat(length - typing.typed.length)]
