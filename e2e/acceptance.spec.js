@@ -74,6 +74,7 @@ test('6. Gapfill errors', async ({ learner }) => {
   await learner.settle();
   const keys = await learner.tapsFor('Gapfill');
   await learner.button('ß').click();
+  await expect(learner.id('refused-key')).toHaveText('ß');
   for (const key of keys) await key.click();
   await expect(learner.id('verdict')).toContainText('Not quite.');
   await expect

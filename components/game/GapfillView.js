@@ -26,18 +26,17 @@ export default function GapfillView({ turn }) {
   const { length } = targetOf(item, typing.typed);
 
   function update(next, refused = null) {
-    if (!isSettled || answer) return false;
+    if (!isSettled || answer) return;
     setTyping(next);
     setRefusedLetter(refused);
     AccessibilityInfo.announceForAccessibility(refused ? 'Wrong letter' : next.typed.slice(-1));
     if (isSpelt(item, next)) respond(next);
-    return refused !== null;
   }
 
   // Stable, so that a letter redraws two keys and not thirty.
   const press = useLatestCallback((letter) => {
     const next = pressKey(item, typing, letter);
-    return update(next, next.errors > typing.errors ? letter : null);
+    update(next, next.errors > typing.errors ? letter : null);
   });
 
   return (
@@ -68,7 +67,7 @@ export default function GapfillView({ turn }) {
             <LetterKey
               key={letter}
               letter={letter}
-              isRefused={letter === refusedLetter}
+              refusal={letter === refusedLetter && typing.errors}
               shakes={!reducedMotion}
               onPress={press}
             />
