@@ -10,8 +10,10 @@ async function answerAt(learner, time, correctly) {
   await learner.quit();
 }
 
-async function expectTrend(learner, { days, segments, from }) {
+async function expectTrend(learner, { days, segments, from, mayHaveScores }) {
   await learner.tile('Performance').click();
+  // With a scored verb the screen opens on Strongest, and the draw may have repeated one.
+  if (mayHaveScores) await learner.page.getByRole('tab', { name: 'Trend' }).click();
   await expect(learner.text(/^\d+ \w{3}: /)).toHaveText(days);
   await expect(learner.id('trend-dot')).toHaveCount(days.length);
   await expect(learner.id('trend-segment')).toHaveCount(segments);
@@ -56,6 +58,7 @@ test.describe('in Berlin', () => {
       days: ['29 Mar: 100% of 1 answer', '28 Mar: 0% of 1 answer', '26 Mar: 100% of 1 answer'],
       segments: 1,
       from: '28 Feb',
+      mayHaveScores: true,
     });
   });
 });
