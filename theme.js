@@ -26,6 +26,7 @@ export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 };
 export const radius = 10;
 export const touchTarget = 44;
 export const maxContentWidth = 560;
+export const maxTextScale = 2;
 
 export const fonts = { medium: 'Montserrat-Medium', bold: 'Montserrat-Bold', icons: 'Ionicons' };
 

@@ -1,15 +1,13 @@
 import { StyleSheet, Text } from 'react-native';
 import { browserTextScale, inGerman } from '../device/browser';
-import { colours, fonts, fontSizes } from '../theme';
-
-const MAX_TEXT_SCALE = 2;
+import { colours, fonts, fontSizes, maxTextScale } from '../theme';
 
 /** `maxScale` caps the system's text size; an `exactSize` has it worked in already. */
 export default function AppText({
   size = 'small',
   exactSize,
   colour = colours.text,
-  maxScale = MAX_TEXT_SCALE,
+  maxScale = maxTextScale,
   bold,
   centred,
   capitals,

@@ -1,4 +1,4 @@
-import { PERSONS } from './grammar';
+import { PERSONS, pronounOf } from './grammar';
 
 const PRONOUNS = {
   ich: { subject: 'I', my: 'my', myself: 'myself' },
@@ -32,7 +32,7 @@ function verbPhrase(verb, tense, person) {
 }
 
 function withSubject(verb, person, predicate) {
-  const pronouns = PRONOUNS[person === 'er' && verb.aboutThings ? 'es' : person];
+  const pronouns = PRONOUNS[pronounOf(verb, person)];
   return `${pronouns.subject} ${predicate.replace(/\{(my|myself)\}/g, (_, key) => pronouns[key])}`;
 }
 

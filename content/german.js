@@ -1,4 +1,4 @@
-import { PERSONS } from './grammar';
+import { PERSONS, pronounOf } from './grammar';
 import { findVerb, withoutSich } from './verbs';
 
 const ACCUSATIVE = ['mich', 'dich', 'sich', 'uns', 'euch', 'sich'];
@@ -21,7 +21,7 @@ export function clauseOf(verb, tense, person) {
   const [finiteForms, closing] = verbBracket(verb, tense);
   const finite = finiteForms[slot];
   return {
-    subject: person === 'er' && verb.aboutThings ? 'es' : person,
+    subject: pronounOf(verb, person),
     finite,
     reflexive: verb.isReflexive ? (verb.isDative ? DATIVE : ACCUSATIVE)[slot] : null,
     closing,

@@ -13,3 +13,6 @@ export const tenseName = (tense) => TENSE_NAMES[tense].english;
 
 /** The persons that games may ask: nobody says "I cost". */
 export const personsOf = (verb) => (verb.aboutThings ? ['er', 'sie'] : PERSONS);
+
+/** Where a verb is about things, "es" stands for "er". */
+export const pronounOf = (verb, person) => (person === 'er' && verb.aboutThings ? 'es' : person);

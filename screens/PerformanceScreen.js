@@ -2,13 +2,12 @@ import { useState } from 'react';
 import AppText from '../components/AppText';
 import Card from '../components/Card';
 import ChipChoice from '../components/ChipChoice';
-import EmptyState from '../components/EmptyState';
+import NothingYet from '../components/NothingYet';
 import PractiseButton from '../components/PractiseButton';
 import ScoredVerbRow from '../components/ScoredVerbRow';
 import Screen, { Footer, ScrollingBody } from '../components/Screen';
 import Trend from '../components/Trend';
 import WithProgress from '../components/WithProgress';
-import { poolOf } from '../games/setup';
 import { strongest, trickiest } from '../progress/scores';
 
 const TABS = [
@@ -16,22 +15,6 @@ const TABS = [
   ['trickiest', 'Trickiest'],
   ['trend', 'Trend'],
 ];
-
-function NothingYet({ progress }) {
-  return (
-    <ScrollingBody>
-      <EmptyState icon="trending-up" message="Play a game to see your progress.">
-        <PractiseButton
-          label="Play a round"
-          icon="play"
-          game="infinitive"
-          verbIds={poolOf(progress)}
-          settings={progress.settings}
-        />
-      </EmptyState>
-    </ScrollingBody>
-  );
-}
 
 function Tabs({ progress: { summary, settings } }) {
   const rankings = { strongest: strongest(summary), trickiest: trickiest(summary) };
@@ -77,7 +60,13 @@ export default function PerformanceScreen() {
       <WithProgress>
         {(progress) =>
           progress.summary.total === 0 ? (
-            <NothingYet progress={progress} />
+            <ScrollingBody>
+              <NothingYet
+                icon="trending-up"
+                message="Play a game to see your progress."
+                progress={progress}
+              />
+            </ScrollingBody>
           ) : (
             <Tabs progress={progress} />
           )

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../components/AppText';
 import ChipChoice from '../components/ChipChoice';
-import EmptyState from '../components/EmptyState';
 import IconButton from '../components/IconButton';
+import NothingYet from '../components/NothingYet';
 import PractiseButton from '../components/PractiseButton';
 import RowList from '../components/RowList';
 import ScoredVerbRow from '../components/ScoredVerbRow';
@@ -13,7 +13,6 @@ import Toast from '../components/Toast';
 import WithProgress from '../components/WithProgress';
 import { counted } from '../progress/wording';
 import { findVerb } from '../content/verbs';
-import { poolOf } from '../games/setup';
 import { sortedBank } from '../progress/wordBank';
 import { useProgressActions } from '../storage/ProgressProvider';
 import { colours, space, wrappingRow } from '../theme';
@@ -67,15 +66,11 @@ function Bank({ progress }) {
     </View>
   );
   const empty = (
-    <EmptyState icon="bookmark-outline" message="Verbs you meet in games appear here.">
-      <PractiseButton
-        label="Play a round"
-        icon="play"
-        game="infinitive"
-        verbIds={poolOf(progress)}
-        settings={settings}
-      />
-    </EmptyState>
+    <NothingYet
+      icon="bookmark-outline"
+      message="Verbs you meet in games appear here."
+      progress={progress}
+    />
   );
 
   return (

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useRoom } from '../../device/accessibility';
-import { colours, fontSizes, raised, space } from '../../theme';
+import { colours, fontSizes, maxTextScale, raised, space } from '../../theme';
 import AppText from '../AppText';
 import { fittingSize } from '../fittingSize';
 import Icon from '../Icon';
@@ -39,7 +39,7 @@ export default function AnswerGrid({ options, correctIndex, pickedIndex, ...shar
   const { hasLargeText, width, textScale } = useRoom();
   const rowWidth = width - 2 * space.m;
   const optionWidth = hasLargeText ? rowWidth : (rowWidth - space.s) / 2;
-  const wanted = fontSizes[width < 360 ? 'small' : 'body'] * Math.min(textScale, 2);
+  const wanted = fontSizes[width < 360 ? 'small' : 'body'] * Math.min(textScale, maxTextScale);
   const fontSize = fittingSize(options.join(' '), wanted, optionWidth - 2 * space.s);
 
   function markOf(index) {

@@ -1,4 +1,4 @@
-import { clauseOf } from '../../content/german';
+import { pronounOf } from '../../content/grammar';
 import { findVerb } from '../../content/verbs';
 import { colours } from '../../theme';
 import Headword from '../Headword';
@@ -8,7 +8,7 @@ import ItemChoices from './ItemChoices';
 
 export default function ConjugationView({ turn }) {
   const { subject } = turn.item;
-  const pronoun = clauseOf(findVerb(subject.verbId), subject.tense, subject.person).subject;
+  const pronoun = pronounOf(findVerb(subject.verbId), subject.person);
   return (
     <GameBoard
       turn={turn}
